@@ -1,0 +1,124 @@
+import { EARLY_WARNING_DAYS } from "@/constants/limits";
+import type { Day } from "@/types/common";
+import type {
+  CoveragePeriod,
+  DocumentKind,
+  DocumentState,
+  DocumentSummary,
+  DocumentVersion,
+} from "@/types/documents";
+import { countDaysBetween, findEarliestDay, findLatestDay } from "./calendar";
+import { findCoverageEnd, UNLIMITED_DAY } from "./cover";
+import { isApprovedOrExpired, isRefused, isUndecided } from "./document-kinds";
+
+export function hasEnded({ expiryDate }: Pick<CoveragePeriod, "expiryDate">, today: Day): boolean {
+  return expiryDate !== null && expiryDate < today;
+}
+
+function findLastEndedDay(periods: CoveragePeriod[], today: Day): Day | null {
+  const endedPeriods = periods.filter((period) => hasEnded(period, today));
+  return findLatestDay(endedPeriods.map((period) => period.expiryDate));
+}
+
+/** `versions` belong to one document and are ordered oldest first. */
+function summarizeDocument(versions: DocumentVersion[], today: Day): DocumentSummary {
+  const periods = versions
+    .filter(({ status }) => isApprovedOrExpired(status))
+    .map(({ validFrom, expiryDate }) => ({ validFrom, expiryDate }));
+  const lastEndedDay = findLastEndedDay(periods, today);
+  const latest = versions.at(-1);
+  return {
+    periods: periods.filter(
+      (period) => !hasEnded(period, today) || period.expiryDate === lastEndedDay,
+    ),
+    latest: latest
+      ? {
+          id: latest.id,
+          status: latest.status,
+          validFrom: latest.validFrom,
+          expiryDate: latest.expiryDate,
+        }
+      : null,
+  };
+}
+
+/** `versions` belong to one vehicle or driver and are ordered oldest first. */
+export function summarizeDocuments<Kind extends DocumentKind>(
+  kinds: readonly Kind[],
+  versions: DocumentVersion[],
+  today: Day,
+): Record<Kind, DocumentSummary> {
+  const entries = kinds.map((kind) => [
+    kind,
+    summarizeDocument(
+      versions.filter((version) => version.kind === kind),
+      today,
+    ),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+function getUncoveredStatus(
+  { periods, latest }: DocumentSummary,
+  today: Day,
+): DocumentState["status"] {
+  if (!latest) return "missing";
+  if (latest.status === "revoked") return "revoked";
+  if (periods.some((period) => hasEnded(period, today))) return "expired";
+  if (periods.length > 0) return "not_started";
+  if (latest.status === "uploaded" || latest.status === "under_review") return latest.status;
+  return "rejected";
+}
+
+function getRenewalStatus({ periods, latest }: DocumentSummary): DocumentState["renewalStatus"] {
+  if (!latest || periods.length === 0) return null;
+  if (isUndecided(latest.status)) return "under_review";
+  return isRefused(latest.status) ? "rejected" : null;
+}
+
+function getAction(
+  status: DocumentState["status"],
+  { latest }: DocumentSummary,
+): DocumentState["action"] {
+  if (!latest) return "submit";
+  if (status === "valid" || isUndecided(latest.status)) return null;
+  return isRefused(latest.status) ? "resubmit" : "renew";
+}
+
+export function getDocumentState(
+  kind: DocumentKind,
+  summary: DocumentSummary,
+  today: Day,
+): DocumentState {
+  const coverageEnd = findCoverageEnd(summary.periods, today);
+  const lastDay =
+    coverageEnd === UNLIMITED_DAY
+      ? null
+      : (coverageEnd ?? findLastEndedDay(summary.periods, today));
+  const daysLeft = lastDay === null ? null : countDaysBetween(today, lastDay);
+  const coveredStatus = daysLeft !== null && daysLeft <= EARLY_WARNING_DAYS ? "expiring" : "valid";
+  const status = coverageEnd ? coveredStatus : getUncoveredStatus(summary, today);
+  const laterStartDays = summary.periods
+    .map((period) => period.validFrom)
+    .filter((validFrom) => validFrom !== null && validFrom > (coverageEnd ?? today));
+  return {
+    kind,
+    status,
+    lastDay,
+    daysLeft,
+    resumesOn: findEarliestDay(laterStartDays),
+    renewalStatus: getRenewalStatus(summary),
+    followsFitness: false,
+    action: getAction(status, summary),
+  };
+}
+
+export function hasCoverage({ status }: DocumentState): boolean {
+  return status === "valid" || status === "expiring";
+}
+
+/** True if the document has coverage on `day`, or would have once its waiting version is approved. */
+export function hasCoverageIfApproved({ periods, latest }: DocumentSummary, day: Day): boolean {
+  const undecidedPeriods = latest?.status === "under_review" ? [latest] : [];
+  return findCoverageEnd([...periods, ...undecidedPeriods], day) !== null;
+}

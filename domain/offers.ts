@@ -1,0 +1,52 @@
+import type {
+  FareField,
+  FareValues,
+  MarketRange,
+  Rates,
+  ServiceOffer,
+  ServiceType,
+} from "@/types/fares";
+
+/** The fields that a partner fills in for each service, in form order. */
+export const FARE_FIELDS_BY_SERVICE: Record<ServiceType, FareField[]> = {
+  hourly: ["packageHours", "packageKm", "packageFare", "extraHourRate", "extraKmRate"],
+  one_way: ["perKmRate", "minKm", "extraKmRate"],
+  round_trip: ["perKmRate", "minKmPerDay", "extraKmRate"],
+};
+
+export function isRupeeField(field: FareField): boolean {
+  return ["perKmRate", "packageFare", "extraHourRate", "extraKmRate"].includes(field);
+}
+
+export function getOfferId(vehicleId: string, type: ServiceType): string {
+  return `${vehicleId}_${type}`;
+}
+
+export function getOfferRates(offer: ServiceOffer): Rates {
+  const { id, partnerId, vehicleId, category, enabled, updatedAt, ...rates } = offer;
+  return rates;
+}
+
+/** `ranges` belong to one category. */
+export function findMarketRange(
+  ranges: MarketRange[],
+  type: ServiceType,
+  field: FareField,
+): MarketRange | null {
+  return ranges.find((range) => range.type === type && range.field === field) ?? null;
+}
+
+interface RangeViolation {
+  field: FareField;
+  /** Null when the operator has set no range for the field. */
+  range: MarketRange | null;
+}
+
+export function listRangeViolations(rates: Rates, ranges: MarketRange[]): RangeViolation[] {
+  const values: FareValues = rates;
+  return FARE_FIELDS_BY_SERVICE[rates.type].flatMap((field) => {
+    const range = findMarketRange(ranges, rates.type, field);
+    const value = values[field] ?? 0;
+    return range && value >= range.min && value <= range.max ? [] : [{ field, range }];
+  });
+}

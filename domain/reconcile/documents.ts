@@ -1,0 +1,125 @@
+import { EARLY_WARNING_DAYS, FINAL_WARNING_DAYS } from "@/constants/limits";
+import type { Day } from "@/types/common";
+import type { DocumentKind, DocumentState, DocumentVersion } from "@/types/documents";
+import type { NotificationCode, NotificationContent } from "@/types/notifications";
+import { addDays, countDaysBetween, findEarliestDay } from "../calendar";
+import { coveredThrough } from "../cover";
+import { isApprovedOrExpired } from "../document-kinds";
+import { hasCoverage, hasEnded } from "../document-state";
+
+/** The vehicle or driver that documents belong to. */
+interface DocumentOwner {
+  id: string;
+  /** The formatted plate or the driver's name. */
+  label: string;
+  sentWarnings: string[];
+}
+
+interface DocumentReconciliation {
+  versions: DocumentVersion[];
+  notifications: NotificationContent[];
+  sentWarnings: string[];
+  nextCheckOn: Day | null;
+}
+
+type DatedState = DocumentState & { lastDay: Day; daysLeft: number };
+
+/** True for a document that expires by a date of its own. */
+export function hasOwnExpiry(state: DocumentState): state is DatedState {
+  return state.lastDay !== null && !state.followsFitness;
+}
+
+/** Lists the days of both warnings, and the first day without coverage. */
+export function listExpiryEventDays(lastDay: Day): Day[] {
+  return [-EARLY_WARNING_DAYS, -FINAL_WARNING_DAYS, 1].map((offset) => addDays(lastDay, offset));
+}
+
+function isRenewalUrgent(kind: DocumentKind, versions: DocumentVersion[], today: Day): boolean {
+  const approvals = versions.filter(
+    (version) => version.kind === kind && isApprovedOrExpired(version.status),
+  );
+  if (approvals.length === 0) return false;
+  return countDaysBetween(today, coveredThrough(approvals, today) ?? today) <= FINAL_WARNING_DAYS;
+}
+
+function isNewlyExpired(version: DocumentVersion, today: Day): boolean {
+  return version.status === "approved" && hasEnded(version, today);
+}
+
+function getWarningCode({ daysLeft }: DatedState): NotificationCode {
+  return daysLeft <= FINAL_WARNING_DAYS ? "final_warning" : "early_warning";
+}
+
+/** The key starts with the last day, so comparing it with today shows whether it is outdated. */
+function getWarningKey(state: DatedState): string {
+  return `${state.lastDay}/${state.kind}/${getWarningCode(state)}`;
+}
+
+function createNotification(
+  code: NotificationCode,
+  owner: DocumentOwner,
+  state: DatedState,
+): NotificationContent {
+  return {
+    code,
+    params: { kind: state.kind, owner: owner.label, date: state.lastDay },
+    target: { screen: "document", ownerId: owner.id, kind: state.kind },
+  };
+}
+
+function findNextCheckDay(
+  states: DatedState[],
+  versions: DocumentVersion[],
+  today: Day,
+): Day | null {
+  const warningDays = states
+    .filter(hasCoverage)
+    .flatMap(({ lastDay }) => listExpiryEventDays(lastDay));
+  const boundaryDays = versions
+    .filter(({ status }) => status === "approved")
+    .flatMap(({ validFrom, expiryDate }) => [validFrom, expiryDate && addDays(expiryDate, 1)]);
+  return findEarliestDay(
+    [...warningDays, ...boundaryDays].filter((day) => day !== null && day > today),
+  );
+}
+
+/** The part of reconcile that vehicles and drivers share: expiry, warnings and review urgency. */
+export function reconcileDocuments(
+  owner: DocumentOwner,
+  versions: DocumentVersion[],
+  states: DocumentState[],
+  today: Day,
+): DocumentReconciliation {
+  const datedStates = states.filter(hasOwnExpiry);
+  const newWarnings = datedStates.filter(
+    (state) => state.status === "expiring" && !owner.sentWarnings.includes(getWarningKey(state)),
+  );
+  const newLapses = datedStates.filter(
+    (state) =>
+      !hasCoverage(state) &&
+      versions.some((version) => version.kind === state.kind && isNewlyExpired(version, today)),
+  );
+
+  return {
+    versions: versions.map((version) => ({
+      ...version,
+      status: isNewlyExpired(version, today) ? "expired" : version.status,
+      isUrgent: version.status === "under_review" && isRenewalUrgent(version.kind, versions, today),
+    })),
+    notifications: [
+      ...newWarnings.map((state) => createNotification(getWarningCode(state), owner, state)),
+      ...newLapses.map((state) =>
+        createNotification(
+          state.kind === "licence" ? "licence_expired" : "document_expired",
+          owner,
+          state,
+        ),
+      ),
+    ],
+    sentWarnings: [
+      ...owner.sentWarnings.filter((key) => key > today),
+      ...newWarnings.map(getWarningKey),
+    ],
+    nextCheckOn: findNextCheckDay(datedStates, versions, today),
+  };
+}
