@@ -1,0 +1,71 @@
+import { isDeepStrictEqual } from "node:util";
+import { dayInIndia } from "@/domain/calendar";
+import { getDriverKey } from "@/domain/drivers";
+import { type DriverAggregate, reconcileDriver } from "@/domain/reconcile/driver";
+import type { Driver } from "@/types/accounts";
+import type { DocumentVersion } from "@/types/documents";
+import { type Context, runInTransaction, type TransactionContext } from "../core/context";
+import type { Reader } from "../core/database";
+import { createFileUsage, updateFileUsage } from "../files/file-usage";
+import { sendNotification } from "../notifications/send-notification";
+import { updatePartnerVerification } from "./partner-verification";
+import { readVersions, writeVersions } from "./version-store";
+
+/** Resolves to null unless the driver is active in the partner's fleet. */
+export async function readDriverAggregate(
+  reader: Reader,
+  partnerId: string,
+  driverId: string,
+): Promise<DriverAggregate | null> {
+  const [driver, versions] = await Promise.all([
+    reader.get("drivers", getDriverKey({ partnerId, id: driverId })),
+    readVersions(reader, partnerId, "driver", driverId),
+  ]);
+  return driver?.status === "active" ? { driver, versions } : null;
+}
+
+/** Attaches the pages that `versions` add, and erases at once those that they no longer use. */
+export function updateDriverFiles(
+  context: TransactionContext,
+  stored: DriverAggregate,
+  versions: DocumentVersion[],
+): Promise<void> {
+  return updateFileUsage(context, {
+    partnerId: stored.driver.partnerId,
+    recordPath: `drivers/${getDriverKey(stored.driver)}`,
+    before: createFileUsage({ document: stored.versions.flatMap(({ pageKeys }) => pageKeys) }),
+    after: createFileUsage({ document: versions.flatMap(({ pageKeys }) => pageKeys) }),
+    erasesReleasedFiles: true,
+  });
+}
+
+/** Reconciles `editedVersions` and writes what differs from `stored`. */
+export async function commitDriver(
+  context: TransactionContext,
+  stored: DriverAggregate,
+  editedVersions: DocumentVersion[],
+): Promise<void> {
+  const { transaction, now } = context;
+  const { partnerId, isOwner } = stored.driver;
+  const result = reconcileDriver({ ...stored, versions: editedVersions }, dayInIndia(now));
+
+  await Promise.all([
+    writeVersions(context, stored.versions, result.versions),
+    updateDriverFiles(context, stored, result.versions),
+  ]);
+  if (!isDeepStrictEqual(result.driver, stored.driver)) {
+    transaction.set("drivers", getDriverKey(result.driver), result.driver);
+  }
+  for (const content of result.notifications) sendNotification(context, { partnerId }, content);
+  if (isOwner) await updatePartnerVerification(context, stored, result);
+}
+
+export function refreshDriver(
+  context: Context,
+  { partnerId, id }: Pick<Driver, "partnerId" | "id">,
+): Promise<void> {
+  return runInTransaction(context, async (transactionContext) => {
+    const stored = await readDriverAggregate(transactionContext.transaction, partnerId, id);
+    if (stored) await commitDriver(transactionContext, stored, stored.versions);
+  });
+}

@@ -1,0 +1,110 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { isDeepStrictEqual } from "node:util";
+import { dayInIndia } from "@/domain/calendar";
+import { reconcileVehicle, type VehicleAggregate } from "@/domain/reconcile/vehicle";
+import type { Urgency, Vehicle } from "@/types/vehicles";
+import { type Context, runInTransaction, type TransactionContext } from "../core/context";
+import type { Reader, Transaction } from "../core/database";
+import { selectMatching } from "../core/queries";
+import { createFileUsage, type FileUsage, updateFileUsage } from "../files/file-usage";
+import { sendNotification } from "../notifications/send-notification";
+import { readVersions, writeVersions } from "./version-store";
+
+/** Resolves to null if the vehicle does not exist or belongs to another partner. */
+export async function readVehicleAggregate(
+  reader: Reader,
+  partnerId: string,
+  vehicleId: string,
+): Promise<VehicleAggregate | null> {
+  const [vehicle, versions] = await Promise.all([
+    reader.get("vehicles", vehicleId),
+    readVersions(reader, partnerId, "vehicle", vehicleId),
+  ]);
+  return vehicle?.partnerId === partnerId ? { vehicle, versions } : null;
+}
+
+export function getVehicleFileUsage({ vehicle, versions }: VehicleAggregate): FileUsage {
+  return createFileUsage({
+    document: versions.flatMap(({ pageKeys }) => pageKeys),
+    photo: vehicle.photoKeys,
+    thumbnail: vehicle.thumbnailKeys,
+  });
+}
+
+/** Writes increments without a read, so that transactions on one fleet do not contend for the counts. */
+export function moveVehicleCount(
+  transaction: Transaction,
+  partnerId: string,
+  from: Urgency | null,
+  to: Urgency | null,
+): void {
+  if (from === to) return;
+  transaction.merge("vehicleCounts", partnerId, {
+    id: partnerId,
+    partnerId,
+    ...(from && { [from]: FieldValue.increment(-1) }),
+    ...(to && { [to]: FieldValue.increment(1) }),
+  });
+}
+
+async function updateOfferCategories(
+  transaction: Transaction,
+  { id, category }: Vehicle,
+): Promise<void> {
+  for (const offer of await transaction.query(selectMatching("serviceOffers", { vehicleId: id }))) {
+    transaction.set("serviceOffers", offer.id, { ...offer, category });
+  }
+}
+
+/** Reconciles `edited` and writes what differs from `stored`. Every change to a vehicle ends here. */
+export async function commitVehicle(
+  context: TransactionContext,
+  stored: VehicleAggregate,
+  edited: VehicleAggregate,
+): Promise<void> {
+  const { transaction, now } = context;
+  const { id, partnerId } = stored.vehicle;
+  const partner = await transaction.get("partners", partnerId);
+  const isPartnerVerified = partner?.verification === "verified";
+  const result = reconcileVehicle(
+    { ...edited, vehicle: { ...edited.vehicle, isPartnerVerified } },
+    dayInIndia(now),
+  );
+
+  await Promise.all([
+    writeVersions(context, stored.versions, result.versions),
+    updateFileUsage(context, {
+      partnerId,
+      recordPath: `vehicles/${id}`,
+      before: getVehicleFileUsage(stored),
+      after: getVehicleFileUsage(result),
+      erasesReleasedFiles: false,
+    }),
+  ]);
+  if (result.vehicle.category !== stored.vehicle.category)
+    await updateOfferCategories(transaction, result.vehicle);
+  if (!isDeepStrictEqual(result.vehicle, stored.vehicle))
+    transaction.set("vehicles", id, result.vehicle);
+
+  const isNew = stored.vehicle.revision === 0;
+  moveVehicleCount(
+    transaction,
+    partnerId,
+    isNew ? null : stored.vehicle.urgency,
+    result.vehicle.urgency,
+  );
+  // A change of the partner's verification raises one alert, not one for each vehicle.
+  const isSilent = isPartnerVerified !== stored.vehicle.isPartnerVerified;
+  for (const content of result.notifications)
+    sendNotification(context, { partnerId, isSilent }, content);
+}
+
+export function refreshVehicle(
+  context: Context,
+  { partnerId, id }: Pick<Vehicle, "partnerId" | "id">,
+): Promise<void> {
+  return runInTransaction(context, async (transactionContext) => {
+    const stored = await readVehicleAggregate(transactionContext.transaction, partnerId, id);
+    if (stored) await commitVehicle(transactionContext, stored, stored);
+  });
+}
