@@ -122,3 +122,13 @@ export function hasCoverageIfApproved({ periods, latest }: DocumentSummary, day:
   const undecidedPeriods = latest?.status === "under_review" ? [latest] : [];
   return findCoverageEnd([...periods, ...undecidedPeriods], day) !== null;
 }
+
+function getUrgencyRank(state: DocumentState): number {
+  if (state.status === "expired") return -2;
+  return hasCoverage(state) ? (state.daysLeft ?? Number.MAX_SAFE_INTEGER) : -1;
+}
+
+/** Orders expired documents first, then others without coverage, then by the days left. */
+export function compareUrgency(left: DocumentState, right: DocumentState): number {
+  return getUrgencyRank(left) - getUrgencyRank(right);
+}

@@ -1,16 +1,8 @@
 import { DIGEST_HOUR, MAX_SCHEDULED_ALERTS } from "@/constants/limits";
 import type { Day, EpochMs } from "@/types/common";
-import type { DocumentState } from "@/types/documents";
+import type { OwnedDocument } from "@/types/documents";
 import { addDays, dayInIndia, getTimeInIndia } from "./calendar";
 import { hasOwnExpiry, listExpiryEventDays } from "./reconcile/documents";
-
-/** A document's state together with the vehicle or driver that it belongs to. */
-export interface OwnedDocument {
-  ownerId: string;
-  /** The formatted plate or the driver's name. */
-  ownerLabel: string;
-  state: DocumentState;
-}
 
 export interface ExpiryAlert {
   day: Day;

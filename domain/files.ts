@@ -37,3 +37,7 @@ export function getChunkRange(
   const start = chunkIndex * FILE_CHUNK_BYTES;
   return { start, end: Math.min(start + FILE_CHUNK_BYTES, byteCount) };
 }
+
+export function getThumbnailKey(photoKey: string): string {
+  return photoKey.replace(/\.jpg$/, "-thumbnail.jpg");
+}

@@ -50,3 +50,16 @@ export function listRangeViolations(rates: Rates, ranges: MarketRange[]): RangeV
     return range && value >= range.min && value <= range.max ? [] : [{ field, range }];
   });
 }
+
+/** An extra rate that equals the per-km rate is left blank, so that it keeps following it. */
+export function createFareFormValues(
+  type: ServiceType,
+  offer: FareValues | null,
+): Record<string, string> {
+  const entries = FARE_FIELDS_BY_SERVICE[type].map((field) => [
+    field,
+    String(offer?.[field] ?? ""),
+  ]);
+  const followsPerKmRate = type !== "hourly" && offer?.extraKmRate === offer?.perKmRate;
+  return { type, ...Object.fromEntries(entries), ...(followsPerKmRate && { extraKmRate: "" }) };
+}

@@ -44,6 +44,7 @@ export function applyVehicleEdit(
     throw new AppError(
       "stale_revision",
       `baseRevision is ${input.baseRevision}, expected ${vehicle.revision}`,
+      { revision: vehicle.revision },
     );
   }
   if (vehicle.isPlateLocked && input.details.regNumber !== vehicle.regNumber) {
@@ -70,8 +71,7 @@ export function applyVehicleEdit(
       ...vehicle,
       ...(!vehicle.isPlateLocked && input.details),
       ac: input.ac,
-      photoKeys: input.photos.map((photo) => photo.fileKey),
-      thumbnailKeys: input.photos.map((photo) => photo.thumbnailKey),
+      photoKeys: input.photoKeys,
       revision: vehicle.revision + 1,
     },
   };

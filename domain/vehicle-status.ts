@@ -8,7 +8,12 @@ import {
   type VehicleStatus,
 } from "@/types/vehicles";
 import { findEarliestDay } from "./calendar";
-import { getDocumentState, hasCoverage, hasCoverageIfApproved } from "./document-state";
+import {
+  compareUrgency,
+  getDocumentState,
+  hasCoverage,
+  hasCoverageIfApproved,
+} from "./document-state";
 
 type StatusFields = Pick<Vehicle, "documents" | "holdsPlate" | "isPartnerVerified" | "wasVerified">;
 
@@ -80,12 +85,9 @@ export function listUncoveredDocuments({ documents }: VehicleState): DocumentSta
   return documents.filter((state) => !hasCoverage(state) && !state.followsFitness);
 }
 
-/** Finds the document that the owner should act on first: no coverage, then the nearest expiry. */
+/** Finds the document that the owner should act on first. */
 export function findNextDocument({ documents }: VehicleState): DocumentState | null {
-  const getRank = (state: DocumentState): number =>
-    hasCoverage(state) ? (state.daysLeft ?? 0) : -1;
-  const actionable = documents.filter(({ action }) => action !== null);
-  return actionable.sort((left, right) => getRank(left) - getRank(right))[0] ?? null;
+  return documents.filter(({ action }) => action !== null).sort(compareUrgency)[0] ?? null;
 }
 
 /** A suspended vehicle may start an accepted trip while a renewal covering `day` is in review. */

@@ -148,3 +148,11 @@ export interface DocumentState {
   /** What the owner has to do, or null if nothing is needed from them. */
   action: "submit" | "resubmit" | "renew" | null;
 }
+
+/** A document's state together with the vehicle or driver that it belongs to. */
+export interface OwnedDocument {
+  ownerId: string;
+  /** The formatted plate or the driver's name. */
+  ownerLabel: string;
+  state: DocumentState;
+}

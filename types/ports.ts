@@ -29,6 +29,8 @@ export interface FileSystem {
   openStore(accountId: string): LocalFileStore;
   /** Reads at most `maxBytes` from the start of a URI returned by a picker or the manipulator. */
   readUri(uri: string, maxBytes: number): Promise<Uint8Array>;
+  /** Deletes such a temporary copy. It leaves the user's own files and stored files alone. */
+  releaseUri(uri: string): void;
 }
 
 export interface MediaStore {
@@ -69,7 +71,6 @@ export interface RouteMapProps {
   drop: Coordinates | null;
   /** The decoded points of the route line. */
   route: Coordinates[];
-  accessibilityLabel: string;
 }
 
 export interface AppSettings {

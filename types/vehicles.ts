@@ -30,19 +30,13 @@ export interface VehicleDetails {
   seats: number;
 }
 
-export interface VehiclePhoto {
-  fileKey: string;
-  thumbnailKey: string;
-}
-
 /** `vehicles/{id}`. Reconcile derives `status` and every field after it. */
 export interface Vehicle extends VehicleDetails {
   id: string;
   partnerId: string;
   ac: boolean;
+  /** Each photo `<id>.jpg` has a thumbnail `<id>-thumbnail.jpg`. */
   photoKeys: string[];
-  /** The thumbnail of each entry of `photoKeys`, at the same index. */
-  thumbnailKeys: string[];
   /** Incremented by each `saveVehicle` and by nothing else. */
   revision: number;
   holdsPlate: boolean;

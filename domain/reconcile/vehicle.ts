@@ -29,7 +29,6 @@ export function createVehicle(
     partnerId,
     ac: false,
     photoKeys: [],
-    thumbnailKeys: [],
     revision: 0,
     holdsPlate: false,
     createdAt: now,

@@ -39,5 +39,4 @@ export const profileSchema = v.pipe(
   ),
 );
 
-export type ProfileValues = v.InferInput<typeof profileSchema>;
 export type Profile = v.InferOutput<typeof profileSchema>;

@@ -26,7 +26,6 @@ import {
   encodeMessage,
   fileKeySchema,
   idSchema,
-  REQUIRED_MESSAGE,
 } from "./fields";
 
 /** Parses a document's number in the form that the server receives. */

@@ -33,8 +33,8 @@ export function createVehicleDetailsSchema(today: Day): v.GenericSchema<unknown,
   });
 }
 
-export const photosSchema = v.pipe(
-  v.array(v.strictObject({ fileKey: imageKeySchema, thumbnailKey: imageKeySchema })),
+export const photoKeysSchema = v.pipe(
+  v.array(imageKeySchema),
   v.minLength(1, encodeMessage("photos_missing")),
   v.maxLength(MAX_PHOTOS_PER_VEHICLE, encodeMessage("too_many", { max: MAX_PHOTOS_PER_VEHICLE })),
 );

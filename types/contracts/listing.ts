@@ -2,7 +2,7 @@ import type { PartnerProfile, PartnerType } from "../accounts";
 import type { EpochMs, Language, NoFields } from "../common";
 import type { DocumentInput } from "../documents";
 import type { FileKind } from "../files";
-import type { VehicleDetails, VehiclePhoto } from "../vehicles";
+import type { VehicleDetails } from "../vehicles";
 
 export interface SaveVehicleInput {
   /** A repeat with the same `requestId` returns the first result and changes nothing. */
@@ -12,7 +12,7 @@ export interface SaveVehicleInput {
   baseRevision: number;
   details: VehicleDetails;
   ac: boolean;
-  photos: VehiclePhoto[];
+  photoKeys: string[];
   /** New versions only, at most one of each kind. */
   documents: DocumentInput[];
 }

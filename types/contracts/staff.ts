@@ -35,7 +35,7 @@ export type BookingRequestInput = TripPlan & { bookingId: string } & Pick<
   >;
 
 export interface BookableVehicle
-  extends VehicleDetails, Pick<Vehicle, "id" | "partnerId" | "ac" | "photoKeys" | "thumbnailKeys"> {
+  extends VehicleDetails, Pick<Vehicle, "id" | "partnerId" | "ac" | "photoKeys"> {
   city: string;
   state: string;
   rates: Rates;

@@ -9,6 +9,7 @@ export const errors = {
   not_found: "We could not find this. It may have been deleted.",
   invalid_input: "Some details were not accepted. Check them and try again.",
   rate_limited: "Too many codes were asked for. Try again after {{retryAt, time}}.",
+  location_denied: "Allow location and switch it on to see the distance. Requests work without it.",
   link_unsupported: "No app on this phone can open this.",
 
   otp_wrong: "That code is wrong. Tries left: {{remaining}}.",
@@ -120,5 +121,6 @@ export const validation = {
   not_whole: "Type a whole number.",
   out_of_range: "Type a number from {{min}} to {{max}}.",
   outside_market_range: "This is outside the market range.",
+  no_market_range: "This cannot be saved without a market range.",
   odometer_backwards: "The end reading is below the start reading.",
 };

@@ -1,0 +1,90 @@
+import { useAccount } from "@/context/account-context";
+import { getBookingPhase } from "@/domain/bookings";
+import { getTimeInIndia } from "@/domain/calendar";
+import { isVehicleKind } from "@/domain/document-kinds";
+import { hasOwnExpiry } from "@/domain/reconcile/documents";
+import { applyTripAction } from "@/domain/trips";
+import { MINUTE_MS } from "@/constants/time";
+import {
+  type BookingScope,
+  selectBookings,
+  selectBookingsEndingAfter,
+} from "@/services/live/queries";
+import type { Booking, BookingPhase } from "@/types/bookings";
+import type { OwnedDocument } from "@/types/documents";
+import type { NamedTask, QueueItem } from "@/types/queue";
+import { useClock } from "./use-clock";
+import { type ListResult, type RecordResult, useLiveList, useRecordById } from "./use-live-list";
+import { useAcknowledgedTasks, useQueuedTasks } from "./use-queue";
+
+type TripTask = NamedTask<"recordTripAction">;
+
+function useBookingScope(): BookingScope {
+  const { id, role, partnerId } = useAccount().account;
+  return { partnerId: partnerId ?? id, driverId: role === "driver" ? id : undefined };
+}
+
+/** Lists the trip actions that the stored bookings may not show yet, oldest first. */
+function useLocalTripTasks(): { queued: TripTask[]; all: TripTask[] } {
+  const acknowledged = useAcknowledgedTasks("recordTripAction").map(({ task }) => task);
+  const items = useQueuedTasks("recordTripAction");
+  const refusedIds = items
+    .filter(({ status }) => status === "refused")
+    .map(({ task }) => task.booking.id);
+  const queued = items
+    .map(({ task }) => task)
+    .filter(({ booking }) => !refusedIds.includes(booking.id));
+  return { queued, all: [...acknowledged, ...queued] };
+}
+
+function applyTasks(booking: Booking, tasks: TripTask[]): Booking {
+  return tasks
+    .filter((task) => task.booking.id === booking.id)
+    .reduce((current, task) => applyTripAction(current, task.input.action), booking);
+}
+
+/** An expired request stays listed, marked as expired, until the server moves it to the past. */
+export function useRequests(): ListResult<Booking> {
+  return useLiveList(selectBookings(useBookingScope(), "request"));
+}
+
+export function useBookings(phase: Exclude<BookingPhase, "request">): ListResult<Booking> {
+  const list = useLiveList(selectBookings(useBookingScope(), phase));
+  const tasks = useLocalTripTasks();
+  const nextMinute = useClock((now) => Math.ceil(now / MINUTE_MS) * MINUTE_MS);
+  const bookingsById = new Map(
+    [...tasks.queued.map((task) => task.booking), ...list.items].map((booking) => [
+      booking.id,
+      booking,
+    ]),
+  );
+  const items = [...bookingsById.values()]
+    .map((booking) => applyTasks(booking, tasks.all))
+    .filter((booking) => getBookingPhase(booking, nextMinute) === phase);
+  return { ...list, items, status: items.length > 0 ? "ready" : list.status };
+}
+
+export function useBooking(bookingId: string): RecordResult<Booking> {
+  const result = useRecordById("bookings", useBookingScope(), bookingId);
+  const tasks = useLocalTripTasks();
+  const booking =
+    result.record ?? tasks.queued.find((task) => task.booking.id === bookingId)?.booking;
+  return booking ? { ...result, status: "ready", record: applyTasks(booking, tasks.all) } : result;
+}
+
+export function useQueuedTripActions(bookingId: string): QueueItem[] {
+  return useQueuedTasks("recordTripAction").filter(({ task }) => task.booking.id === bookingId);
+}
+
+/** Lists the upcoming bookings that run past the last day of an expiring or expired document. */
+export function useBookingsAtRisk({ ownerId, state }: OwnedDocument): Booking[] {
+  const { partnerId } = useBookingScope();
+  const owner = isVehicleKind(state.kind) ? { vehicleId: ownerId } : { driverId: ownerId };
+  const lapseTime =
+    hasOwnExpiry(state) && state.status !== "valid" ? getTimeInIndia(state.lastDay, 24) : null;
+  const { items } = useLiveList(
+    lapseTime === null ? null : selectBookingsEndingAfter(partnerId, owner, lapseTime),
+  );
+  const resumeTime = state.resumesOn ? getTimeInIndia(state.resumesOn, 0) : Infinity;
+  return items.filter(({ startAt }) => startAt < resumeTime);
+}

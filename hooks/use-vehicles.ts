@@ -1,0 +1,82 @@
+import { useEffect, useState } from "react";
+import { useSession } from "@/context/session-context";
+import { parsePlateSearch } from "@/domain/plate";
+import { getOrderKey } from "@/domain/queue";
+import { selectVehicles, selectVehiclesByPlate } from "@/services/live/queries";
+import { discardDraft, discardItem } from "@/services/queue/unsent-work";
+import type { Urgency, Vehicle, VehicleCounts } from "@/types/vehicles";
+import { type Action, useAction } from "./use-action";
+import { useDrafts } from "./use-draft";
+import {
+  type ListResult,
+  type RecordResult,
+  useLiveList,
+  useLiveRecord,
+  useRecordById,
+} from "./use-live-list";
+import { useQueueItems } from "./use-queue";
+
+const SEARCH_DELAY_MS = 250;
+
+export function useVehicles(): ListResult<Vehicle> {
+  return useLiveList(selectVehicles(useSession().accountId));
+}
+
+export function useVehicle(vehicleId: string | null): RecordResult<Vehicle> {
+  return useRecordById("vehicles", { partnerId: useSession().accountId }, vehicleId);
+}
+
+export function useVehicleCounts(): RecordResult<VehicleCounts> {
+  return useLiveRecord({ collection: "vehicleCounts", key: useSession().accountId });
+}
+
+interface FleetBoard {
+  vehicles: ListResult<Vehicle>;
+  urgency: Urgency | null;
+  searchText: string;
+  /** Selecting the current filter again clears it. A filter and a search exclude each other. */
+  toggleUrgency(urgency: Urgency): void;
+  setSearchText(text: string): void;
+}
+
+export function useFleetBoard(): FleetBoard {
+  const { accountId } = useSession();
+  const [urgency, setUrgency] = useState<Urgency | null>(null);
+  const [searchText, setSearchText] = useState("");
+  const [tokens, setTokens] = useState<string[]>([]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setTokens(parsePlateSearch(searchText)), SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [searchText]);
+
+  const isSearching = urgency === null && tokens.length > 0;
+  return {
+    vehicles: useLiveList(
+      isSearching
+        ? selectVehiclesByPlate(accountId, tokens)
+        : selectVehicles(accountId, urgency ?? undefined),
+    ),
+    urgency,
+    searchText,
+    toggleUrgency(selected) {
+      setUrgency(selected === urgency ? null : selected);
+      setSearchText("");
+    },
+    setSearchText(text) {
+      setSearchText(text);
+      setUrgency(null);
+    },
+  };
+}
+
+export function useDeleteVehicle(vehicleId: string): Action {
+  const session = useSession();
+  const drafts = useDrafts().filter(({ id }) => id.startsWith(vehicleId));
+  const items = useQueueItems().filter(({ task }) => getOrderKey(task) === vehicleId);
+  return useAction(async () => {
+    await session.callFunction("deleteVehicle", { vehicleId });
+    for (const draft of drafts) await discardDraft(session, draft);
+    for (const item of items) await discardItem(session, item);
+  });
+}

@@ -1,0 +1,88 @@
+import pLimit from "p-limit";
+import { getErrorDetails } from "@/domain/app-error";
+import { getFileKeys } from "@/domain/drafts";
+import type { CaptureSource, CaptureTarget, Draft } from "@/types/drafts";
+import type { FileImport, Session } from "../session";
+import { getSectionRules, importFile } from "./import-file";
+import { type PickedFile, pickFiles, recoverPickedFiles } from "./pickers";
+
+/** One image is decoded at a time, to stay within a cheap phone's memory. */
+const runExclusively = pLimit(1);
+
+/** Imports what `getFiles` returns. It continues after its screen closes, and never rejects. */
+async function importFiles(
+  session: Session,
+  draft: Draft,
+  target: CaptureTarget,
+  getFiles: () => Promise<PickedFile[]>,
+): Promise<void> {
+  const { fileImports } = session;
+  const location = { draftId: draft.id, section: target.section };
+  const addImport = (entry: FileImport): void =>
+    fileImports.setState((entries) => [...entries, entry], true);
+  const removeImports = (isMatch: (entry: FileImport) => boolean): void =>
+    fileImports.setState((entries) => entries.filter((entry) => !isMatch(entry)), true);
+  const reportError = (error: unknown): void =>
+    addImport({ ...location, error: getErrorDetails(error) });
+
+  async function runImport(file: PickedFile): Promise<void> {
+    const pendingImport = { ...location, error: null };
+    addImport(pendingImport);
+    await runExclusively(() => importFile(session, draft, target, file)).catch(reportError);
+    removeImports((entry) => entry === pendingImport);
+    session.ports.fileSystem.releaseUri(file.uri);
+  }
+
+  removeImports(({ error }) => error !== null);
+  await getFiles().then((files) => Promise.all(files.map(runImport)), reportError);
+}
+
+async function setPendingCapture(
+  session: Session,
+  draft: Draft,
+  pendingCapture: CaptureTarget | null,
+): Promise<void> {
+  await session.drafts.update(draft, (current) => ({ ...current, pendingCapture }));
+}
+
+export function captureFiles(
+  session: Session,
+  draft: Draft,
+  target: CaptureTarget,
+  source: CaptureSource,
+): Promise<void> {
+  const freeCount =
+    getSectionRules(target.section).maxCount - getFileKeys(draft, target.section).length;
+  return importFiles(session, draft, target, async () => {
+    await setPendingCapture(session, draft, target);
+    try {
+      return await pickFiles(source, target.replacedKey ? 1 : freeCount);
+    } finally {
+      await setPendingCapture(session, draft, null);
+    }
+  });
+}
+
+/** Completes the capture that was open when Android killed the app. */
+export function resumeCapture(
+  session: Session,
+  draft: Draft,
+  target: CaptureTarget,
+): Promise<void> {
+  return importFiles(session, draft, target, async () => {
+    await setPendingCapture(session, draft, null);
+    return recoverPickedFiles();
+  });
+}
+
+/** Replaces an image with a copy turned a quarter clockwise. `name` is used in error messages. */
+export function rotateFile(
+  session: Session,
+  draft: Draft,
+  target: CaptureTarget & { replacedKey: string },
+  name: string,
+): Promise<void> {
+  return importFiles(session, draft, target, async () => [
+    { uri: await session.media.get(target.replacedKey), name, rotationDegrees: 90 },
+  ]);
+}

@@ -1,0 +1,86 @@
+import { Image } from "expo-image";
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
+import { FILE_CHUNK_BYTES, MAX_IMAGE_BYTES, MAX_THUMBNAIL_BYTES } from "@/constants/limits";
+import type { FileKind } from "@/types/files";
+import type { FileSystem } from "@/types/ports";
+
+interface ImageProfile {
+  /** In pixels. */
+  longSide: number;
+  /** Quality is lowered towards this size, but not below `QUALITY_STEPS`. */
+  targetBytes: number;
+  maxBytes: number;
+}
+
+// An A4 page at 2,000 pixels has 170 dots an inch, at which 6-point print is readable.
+const PAGE_PROFILE: ImageProfile = {
+  longSide: 2000,
+  targetBytes: FILE_CHUNK_BYTES,
+  maxBytes: MAX_IMAGE_BYTES,
+};
+const PROFILES: Record<FileKind, ImageProfile> = {
+  document: PAGE_PROFILE,
+  ticket: PAGE_PROFILE,
+  photo: { longSide: 1280, targetBytes: 150_000, maxBytes: MAX_IMAGE_BYTES },
+  thumbnail: { longSide: 320, targetBytes: 16_000, maxBytes: MAX_THUMBNAIL_BYTES },
+};
+const QUALITY_STEPS = [0.7, 0.55, 0.4, 0.3];
+const DOWNSCALE_FACTOR = 0.7;
+
+interface EncodedImage {
+  uri: string;
+  bytes: Uint8Array;
+}
+
+async function renderImage(
+  uri: string,
+  longSide: number,
+  rotationDegrees: number,
+): Promise<ImageRef> {
+  // The manipulator would decode at full size, which is 200 MB for a 50 MP photo.
+  const source = await Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide });
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (Math.max(source.width, source.height) > longSide) {
+      context.resize(source.width >= source.height ? { width: longSide } : { height: longSide });
+    }
+    if (rotationDegrees !== 0) context.rotate(rotationDegrees);
+    return await context.renderAsync();
+  } finally {
+    context.release();
+    source.release();
+  }
+}
+
+/** Resolves to null if even the lowest quality exceeds `maxBytes`. */
+async function encodeImage(
+  fileSystem: FileSystem,
+  image: ImageRef,
+  profile: ImageProfile,
+): Promise<EncodedImage | null> {
+  for (const compress of QUALITY_STEPS) {
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+    const bytes = await fileSystem.readUri(uri, profile.maxBytes + 1);
+    const allowedBytes = compress === QUALITY_STEPS.at(-1) ? profile.maxBytes : profile.targetBytes;
+    if (bytes.length <= allowedBytes) return { uri, bytes };
+    fileSystem.releaseUri(uri);
+  }
+  return null;
+}
+
+/** Converts any image that the device can decode to an upright JPEG without metadata. */
+export async function convertImage(
+  fileSystem: FileSystem,
+  uri: string,
+  kind: FileKind,
+  rotationDegrees = 0,
+): Promise<EncodedImage> {
+  const profile = PROFILES[kind];
+  let longSide = profile.longSide;
+  while (true) {
+    const image = await renderImage(uri, longSide, rotationDegrees);
+    const encoded = await encodeImage(fileSystem, image, profile).finally(() => image.release());
+    if (encoded) return encoded;
+    longSide = Math.round(longSide * DOWNSCALE_FACTOR);
+  }
+}

@@ -1,0 +1,52 @@
+import { getDocumentAsync } from "expo-document-picker";
+import * as ImagePicker from "expo-image-picker";
+import { AppError } from "@/domain/app-error";
+import type { CaptureSource } from "@/types/drafts";
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  rotationDegrees?: number;
+}
+
+function listPickedImages(result: ImagePicker.ImagePickerResult): PickedFile[] {
+  return (result.assets ?? []).map(({ uri, fileName }) => ({
+    uri,
+    name: fileName ?? uri.slice(uri.lastIndexOf("/") + 1),
+  }));
+}
+
+async function takePhoto(): Promise<PickedFile[]> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new AppError("camera_denied", "the camera permission is denied");
+  return listPickedImages(await ImagePicker.launchCameraAsync());
+}
+
+async function pickFromGallery(maxCount: number): Promise<PickedFile[]> {
+  const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+  if (!granted) throw new AppError("photos_denied", "the media library permission is denied");
+  const options = {
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  };
+  return listPickedImages(await ImagePicker.launchImageLibraryAsync(options));
+}
+
+async function pickDocument(): Promise<PickedFile[]> {
+  // A PDF saved from a chat app often has no type, so a type filter would hide it.
+  const result = await getDocumentAsync({ type: "*/*", base64: false });
+  return (result.assets ?? []).map(({ uri, name }) => ({ uri, name }));
+}
+
+/** Resolves to an empty list if the user cancels. */
+export function pickFiles(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
+  if (source === "camera") return takePhoto();
+  return source === "gallery" ? pickFromGallery(maxCount) : pickDocument();
+}
+
+/** Returns what the user picked while Android had destroyed the app's activity. */
+export async function recoverPickedFiles(): Promise<PickedFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && "assets" in result ? listPickedImages(result) : [];
+}

@@ -1,0 +1,104 @@
+import { randomUUID } from "expo-crypto";
+import * as v from "valibot";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { QueueItem, QueueTask } from "@/types/queue";
+import { ignoreError } from "../ignore-error";
+import { createRecordStorage } from "../storage/record-storage";
+
+const MAX_ACKNOWLEDGED_ITEMS = 30;
+
+export interface QueueState {
+  /** Oldest first. */
+  items: QueueItem[];
+  /** Recently acknowledged calls, which screens show until a listener delivers their effect. */
+  acknowledgedItems: QueueItem[];
+  /** The sent fraction of each upload in progress, by file key. */
+  uploadProgress: Record<string, number>;
+  unreadableIds: string[];
+}
+
+/** One account's ordered, stored tasks. */
+export interface Queue {
+  store: StoreApi<QueueState>;
+  /** Resolves once the task is stored. If it rejects, the task is not queued. */
+  add(task: QueueTask): Promise<void>;
+  update(id: string, fields: Partial<Pick<QueueItem, "status" | "error">>): Promise<void>;
+  remove(id: string): Promise<void>;
+  acknowledge(item: QueueItem): Promise<void>;
+}
+
+const itemShape = v.object({
+  id: v.string(),
+  sequence: v.number(),
+  status: v.string(),
+  task: v.variant("name", [
+    v.object({ name: v.literal("upload"), fileKey: v.string() }),
+    v.object({ name: v.literal("recordTripAction"), input: v.object({}), booking: v.object({}) }),
+    v.object({
+      name: v.picklist(["saveVehicle", "submitDocument", "addDriver"]),
+      input: v.object({}),
+      draft: v.object({}),
+    }),
+  ]),
+});
+
+function sortItems(items: QueueItem[]): QueueItem[] {
+  return items.sort((left, right) => left.sequence - right.sequence);
+}
+
+export async function loadQueue(accountId: string): Promise<Queue> {
+  const storage = createRecordStorage<QueueItem>(`${accountId}/queue`, itemShape);
+  const { records, unreadableIds } = await storage.load();
+  const storedItems = sortItems(Object.values(records));
+  const store = createStore<QueueState>(() => ({
+    items: storedItems,
+    acknowledgedItems: [],
+    uploadProgress: {},
+    unreadableIds,
+  }));
+  let lastSequence = storedItems.at(-1)?.sequence ?? 0;
+
+  async function remove(id: string): Promise<void> {
+    store.setState((state) => ({
+      items: state.items.filter((item) => item.id !== id),
+      unreadableIds: state.unreadableIds.filter((other) => other !== id),
+    }));
+    await storage.remove(id);
+  }
+
+  return {
+    store,
+    remove,
+    async add(task) {
+      lastSequence += 1;
+      const item: QueueItem = {
+        id: randomUUID(),
+        sequence: lastSequence,
+        task,
+        status: "waiting",
+        error: null,
+      };
+      await storage.write(item.id, item);
+      store.setState(({ items }) => ({ items: sortItems([...items, item]) }));
+    },
+    async update(id, fields) {
+      const current = store.getState().items.find((item) => item.id === id);
+      if (!current) return;
+      const updated = { ...current, ...fields };
+      // Full storage must not stop the sending that frees it. The stored copy is safe to resend.
+      const write = storage.write(id, updated).catch(ignoreError);
+      store.setState(({ items }) => ({
+        items: items.map((item) => (item === current ? updated : item)),
+      }));
+      await write;
+    },
+    async acknowledge(item) {
+      if (item.task.name !== "upload") {
+        store.setState((state) => ({
+          acknowledgedItems: [...state.acknowledgedItems, item].slice(-MAX_ACKNOWLEDGED_ITEMS),
+        }));
+      }
+      await remove(item.id);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { AppError } from "@/domain/app-error";
+import { filterItems, getOrderKey, listDraftFileKeys, listTaskFileKeys } from "@/domain/queue";
+import type { Draft } from "@/types/drafts";
+import type { QueuedCall, QueueItem } from "@/types/queue";
+import { ignoreError } from "../ignore-error";
+import type { Session } from "../session";
+
+// Work moves between the drafts and the queue. It is always stored in its new home first.
+
+export async function submitDraft(
+  { queue, drafts }: Session,
+  call: Extract<QueuedCall, { draft: Draft }>,
+): Promise<void> {
+  await queue.add(call);
+  await drafts.remove(call.draft.id);
+}
+
+/** Turns a refused or not yet attempted call back into its draft. */
+export async function restoreDraft(
+  { queue, drafts }: Session,
+  item: QueueItem,
+  draft: Draft,
+): Promise<Draft> {
+  // The user has now seen the conflict, so the next save starts from the server's revision.
+  const revision = item.error?.params.revision;
+  const restored: Draft =
+    draft.subject.type === "vehicle" && revision !== undefined
+      ? { ...draft, stepIndex: 0, subject: { ...draft.subject, baseRevision: Number(revision) } }
+      : { ...draft, stepIndex: 0 };
+  if (!(await drafts.save(restored)))
+    throw new AppError("storage_full", `draft ${draft.id} was not written`);
+  await queue.remove(item.id);
+  return restored;
+}
+
+/** The server keeps any of the files that a record uses, and later erases the rest by itself. */
+export async function discardFiles({ queue, media }: Session, fileKeys: string[]): Promise<void> {
+  const uploads = filterItems(queue.store.getState().items, "upload").filter(({ task }) =>
+    fileKeys.includes(task.fileKey),
+  );
+  await Promise.all(uploads.map(({ id }) => queue.remove(id)));
+  for (const fileKey of fileKeys) media.remove(fileKey).catch(ignoreError);
+}
+
+export async function discardDraft(session: Session, draft: Draft): Promise<void> {
+  await session.drafts.remove(draft.id);
+  await discardFiles(session, listDraftFileKeys(draft));
+}
+
+/** Discards an item, and with a trip action also the later steps that depend on it. */
+export async function discardItem(session: Session, item: QueueItem): Promise<void> {
+  const { queue } = session;
+  const laterSteps = filterItems(queue.store.getState().items, "recordTripAction").filter(
+    (other) => other.sequence > item.sequence && getOrderKey(other.task) === getOrderKey(item.task),
+  );
+  // The last step goes first, so that the runner never sees a step without its predecessor.
+  for (const { id } of [item, ...laterSteps].reverse()) await queue.remove(id);
+  await discardFiles(session, listTaskFileKeys(item.task));
+}
