@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ListScreen } from "@/components/layout/list-screen";
+import { QueueItemCards } from "@/components/sync/queue-item-card";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Row } from "@/components/ui/stack";
+import { VehicleCard, VehicleDraftCard } from "@/components/vehicles/vehicle-card";
+import { createNewVehiclePath } from "@/hooks/routes";
+import { useDrafts } from "@/hooks/use-draft";
+import { useQueuedTasks } from "@/hooks/use-queue";
+import { useVehicles } from "@/hooks/use-vehicles";
+
+function openNewVehicle(): void {
+  router.push(createNewVehiclePath());
+}
+
+export default function VehiclesRoute(): ReactNode {
+  const { t } = useTranslation();
+  const vehicles = useVehicles();
+  const queuedSaves = useQueuedTasks("saveVehicle");
+  const drafts = useDrafts().filter(({ subject }) => subject.type === "vehicle");
+  const isEmpty =
+    vehicles.status === "ready" && vehicles.items.length + queuedSaves.length + drafts.length === 0;
+  const emptyState = (
+    <EmptyState icon="car-outline" title={t("vehicles.emptyTitle")} text={t("vehicles.emptyText")}>
+      <Button label={t("vehicles.add")} icon="add" onPress={openNewVehicle} />
+    </EmptyState>
+  );
+  return (
+    <ListScreen
+      title={t("vehicles.title")}
+      level="tab"
+      list={vehicles}
+      renderItem={(vehicle) => <VehicleCard vehicle={vehicle} />}
+      emptyState={isEmpty ? emptyState : null}
+    >
+      {!isEmpty && (
+        <Row wraps>
+          <Button
+            grows
+            label={t("board.title")}
+            variant="secondary"
+            onPress={() => router.push("/vehicles/board")}
+          />
+          <Button grows label={t("vehicles.add")} icon="add" onPress={openNewVehicle} />
+        </Row>
+      )}
+      <QueueItemCards items={queuedSaves} />
+      {drafts.map((draft) => (
+        <VehicleDraftCard key={draft.id} draft={draft} />
+      ))}
+    </ListScreen>
+  );
+}

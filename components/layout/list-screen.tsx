@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Column } from "@/components/ui/stack";
+import { spacing } from "@/constants/theme";
+import type { ListResult } from "@/hooks/use-live-list";
+import { LoadStatus, Skeleton } from "./load-status";
+import { type FrameProps, ScreenFrame, useBottomPadding } from "./screen";
+
+interface Props<Item> extends FrameProps {
+  list: ListResult<Item>;
+  renderItem(item: Item): ReactElement;
+  emptyState: ReactElement | null;
+}
+
+/** A screen with a paged, recycled list. Its children scroll above the list. */
+export function ListScreen<Item extends { id: string }>({
+  list,
+  renderItem,
+  emptyState,
+  children,
+  ...frame
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomPadding(frame);
+  const header = (
+    <Column gap="md" style={styles.spaced}>
+      {children}
+      {list.hasFailed && list.status === "ready" && (
+        <Notice tone="warning" text={t("load.staleText")}>
+          <Button label={t("common.retry")} variant="secondary" onPress={list.retry} />
+        </Notice>
+      )}
+    </Column>
+  );
+  return (
+    <ScreenFrame {...frame}>
+      <FlashList
+        data={list.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
+        ListHeaderComponent={header}
+        ListEmptyComponent={list.status === "ready" ? emptyState : <LoadStatus state={list} />}
+        ListFooterComponent={list.hasMore ? <Skeleton cardCount={1} /> : null}
+        onEndReached={list.loadMore}
+        // The default keeps the first visible row in place, which hides a new row above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingTop: spacing.md,
+          paddingBottom,
+        }}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { paddingBottom: spacing.md },
+});
