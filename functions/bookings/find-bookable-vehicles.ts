@@ -25,7 +25,7 @@ async function quoteOffer(
   try {
     const reservation = { partnerId, vehicleId, ...getBookingWindow(plan, rates) };
     const { vehicle, partner } = await requireAvailableVehicle(database, reservation, now);
-    const { id, ac, photoKeys, thumbnailKeys } = vehicle;
+    const { id, ac, photoKeys } = vehicle;
     const { city, state } = partner;
     const quotedFare = quoteFare(plan, rates);
     return {
@@ -34,7 +34,6 @@ async function quoteOffer(
       partnerId,
       ac,
       photoKeys,
-      thumbnailKeys,
       city,
       state,
       rates,

@@ -1,6 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { isDeepStrictEqual } from "node:util";
 import { dayInIndia } from "@/domain/calendar";
+import { getThumbnailKey } from "@/domain/files";
 import { reconcileVehicle, type VehicleAggregate } from "@/domain/reconcile/vehicle";
 import type { Urgency, Vehicle } from "@/types/vehicles";
 import { type Context, runInTransaction, type TransactionContext } from "../core/context";
@@ -27,7 +28,7 @@ export function getVehicleFileUsage({ vehicle, versions }: VehicleAggregate): Fi
   return createFileUsage({
     document: versions.flatMap(({ pageKeys }) => pageKeys),
     photo: vehicle.photoKeys,
-    thumbnail: vehicle.thumbnailKeys,
+    thumbnail: vehicle.photoKeys.map(getThumbnailKey),
   });
 }
 

@@ -4,7 +4,7 @@ import { AppError } from "@/domain/app-error";
 import { createVehicle, type VehicleAggregate } from "@/domain/reconcile/vehicle";
 import { documentSchema } from "@/domain/schemas/document";
 import { idSchema, requestIdSchema } from "@/domain/schemas/fields";
-import { createVehicleDetailsSchema, photosSchema } from "@/domain/schemas/vehicle";
+import { createVehicleDetailsSchema, photoKeysSchema } from "@/domain/schemas/vehicle";
 import { isVehicleKind } from "@/domain/document-kinds";
 import { applyVehicleEdit } from "@/domain/vehicle-edit";
 import { countVehicles } from "@/domain/vehicle-status";
@@ -36,7 +36,7 @@ function createSchema(today: Day): v.GenericSchema<unknown, SaveVehicleInput> {
     baseRevision: v.pipe(v.number(), v.integer(), v.minValue(0)),
     details: createVehicleDetailsSchema(today),
     ac: v.boolean(),
-    photos: photosSchema,
+    photoKeys: photoKeysSchema,
     documents: documentsSchema,
   });
 }
@@ -70,7 +70,8 @@ async function readOrCreateAggregate(
     const vehicle = requireOwnRecord(existing, caller, "vehicleId");
     return { vehicle, versions: await readVersions(transaction, caller.id, "vehicle", vehicle.id) };
   }
-  if (input.baseRevision > 0) throw new AppError("vehicle_deleted", "vehicleId matches no record");
+  if (input.baseRevision > 0)
+    throw new AppError("vehicle_deleted", "vehicleId matches no record", { revision: 0 });
   await assertBelowVehicleLimit(context, caller.id);
   return { vehicle: createVehicle(input.vehicleId, caller.id, input.details, now), versions: [] };
 }
