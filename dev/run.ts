@@ -29,9 +29,9 @@ async function stopAll(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
-function superviseChild(child: ChildProcess): ChildProcess {
+function superviseChild(child: ChildProcess): void {
   children.push(child);
-  return child.on("exit", () => void stopAll(1));
+  child.on("exit", () => void stopAll(1));
 }
 
 function startEmulators(): Promise<void> {
@@ -40,19 +40,9 @@ function startEmulators(): Promise<void> {
     DATA_DIRECTORY,
     ...(existsSync(DATA_DIRECTORY) ? ["--import", DATA_DIRECTORY] : []),
   ];
-  const { stdout } = superviseChild(
-    spawnEmulators("start", ["--log-verbosity", "QUIET", ...dataArgs], {
-      detached: true,
-      stdio: ["ignore", "pipe", "inherit"],
-    }),
-  );
-  return new Promise((resolve) => {
-    if (!stdout) return;
-    createInterface(stdout).on("line", (line) => {
-      console.log(line);
-      if (line.includes("All emulators ready")) resolve();
-    });
-  });
+  const { child, ready } = spawnEmulators("start", dataArgs);
+  superviseChild(child);
+  return ready;
 }
 
 function startApp(): void {

@@ -1,31 +1,45 @@
-import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process";
+import { type ChildProcess, spawn } from "node:child_process";
+import { createInterface } from "node:readline";
 import { PROJECT_ID } from "./addresses";
 import { OFFLINE_ENVIRONMENT } from "./environment";
 
-export function spawnEmulators(
-  command: "start" | "exec",
-  args: string[],
-  options: SpawnOptions = {},
-): ChildProcess {
-  const commonArgs = [
-    "--config",
-    "firebase.dev.json",
-    "--only",
-    "auth,firestore,functions",
-    "--project",
-    PROJECT_ID,
-  ];
-  // The default of 10 seconds for loading the functions is too short on a busy machine.
-  const env = { ...process.env, ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: "120" };
-  const child = spawn("firebase", [`emulators:${command}`, ...commonArgs, ...args], {
-    stdio: "inherit",
-    env,
-    ...options,
+const COMMON_ARGS = [
+  "--config",
+  "firebase.dev.json",
+  "--only",
+  "auth,firestore,functions",
+  "--project",
+  PROJECT_ID,
+  "--log-verbosity",
+  "QUIET",
+];
+
+interface Emulators {
+  child: ChildProcess;
+  /** Resolves once `emulators:start` accepts requests. */
+  ready: Promise<void>;
+}
+
+export function spawnEmulators(command: "start" | "exec", args: string[]): Emulators {
+  const child = spawn("firebase", [`emulators:${command}`, ...COMMON_ARGS, ...args], {
+    // The default of 10 seconds for loading the functions is too short on a busy machine.
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
+    stdio: ["ignore", "pipe", "inherit"],
+    detached: command === "start",
   });
-  return child.on("error", (error) => {
+  child.on("error", (error) => {
     console.error(
-      `The Firebase CLI could not be started (${error.message}). See "Before you start" in README.md.`,
+      `The Firebase CLI could not be started (${error.message}). README.md lists what to install.`,
     );
     process.exit(1);
   });
+
+  const ready = new Promise<void>((resolve) => {
+    createInterface(child.stdout).on("line", (line) => {
+      // The Functions SDK logs this at debug level for every call.
+      if (!line.includes("Callable request verification passed")) console.log(line);
+      if (line.includes("All emulators ready")) resolve();
+    });
+  });
+  return { child, ready };
 }

@@ -1,0 +1,18 @@
+import { test as base, expect } from "@playwright/test";
+import { LocalServer } from "@/dev/emulator/local-server";
+import { createEmulatorPorts } from "@/dev/emulator/server-ports";
+import { AppPage } from "./app-page";
+
+const ports = createEmulatorPorts();
+
+export const test = base.extend({
+  server: async ({}, provide) => provide(new LocalServer(ports)),
+  app: async ({ page, server }, provide) => {
+    const pageErrors = [];
+    page.on("pageerror", (error) => pageErrors.push(error.stack));
+    await provide(new AppPage(page, server));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
