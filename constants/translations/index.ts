@@ -1,4 +1,5 @@
 import type { Language } from "@/types/common";
 import { en } from "./en";
+import { hi } from "./hi";
 
-export const DICTIONARIES: Record<Language, typeof en> = { en, hi: en };
+export const DICTIONARIES: Record<Language, typeof en> = { en, hi };
