@@ -2,7 +2,7 @@ import type { Parsed } from "@/types/common";
 import { normalizeInput } from "./text";
 
 const CURRENCY_PREFIX = /^(₹|rs\.?|inr|रु\.?) ?/i;
-const UNIT_SUFFIX = / ?(\/-|₹|rs\.?|kms?|किमी|hrs?|hours?)$/i;
+const UNIT_SUFFIX = / ?(\/[-=]|₹|rs\.?|inr|rupees?|रुपये|रुपए|रु\.?|kms?|किमी|hrs?|hours?)$/i;
 /** Plain digits, or digits grouped the Indian (1,23,456) or the Western (123,456) way. */
 const AMOUNT = /^(\d*|\d{1,3}([, ]\d{2,3})*[, ]\d{3})(\.\d*)?$/;
 

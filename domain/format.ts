@@ -1,4 +1,4 @@
-import { INDIA_TIME_ZONE } from "@/constants/time";
+import { INDIA_UTC_OFFSET_MS } from "@/constants/time";
 import type { EpochMs } from "@/types/common";
 
 const DATE_STYLES = {
@@ -20,9 +20,10 @@ export function createDateFormatter(
   const format = new Intl.DateTimeFormat(`${language}-IN`, {
     ...DATE_STYLES[style],
     ...month,
-    timeZone: INDIA_TIME_ZONE,
+    // Hermes takes zone names from the phone, and some list India's only as Asia/Calcutta.
+    timeZone: "UTC",
   });
-  return (value) => format.format(new Date(value));
+  return (value) => format.format(new Date(value).getTime() + INDIA_UTC_OFFSET_MS);
 }
 
 /** Groups digits the Indian way: 1,23,456. */

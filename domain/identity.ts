@@ -5,7 +5,8 @@ import { normalizeInput } from "./text";
 const PHONE = /^(?:\+91|0091|91)?0?([6-9]\d{9})$/;
 const PAN = /^[A-Z]{3}[ABCFGHJKLPT][A-Z]\d{4}[A-Z]$/;
 const GSTIN = /^(0[1-9]|[12]\d|3[0-8]|97)[A-Z\d]{10}[1-9A-Z]Z[A-Z\d]$/;
-const UPI = /^[a-z\d._-]{1,100}@[a-z][a-z\d.]{1,49}$/;
+/** Only the `<account>@<IFSC>.ifsc.npci` form has dots in its handle, so an email address fails. */
+const UPI = /^[a-z\d._-]{1,100}@[a-z][a-z\d]{1,49}(\.ifsc\.npci)?$/;
 const MAX_LICENCE_LENGTH = 40;
 
 function toCompactCode(text: string): string {

@@ -9,6 +9,7 @@ import { parsePlate } from "../plate";
 import { normalizeFreeText, normalizeInput, normalizeName } from "../text";
 
 // Each schema accepts text as typed and also its own output, so forms and functions share it.
+// Unicode normalisation can lengthen text, so length limits apply both before and after it.
 
 export interface ValidationMessage {
   code: ValidationCode;
@@ -44,6 +45,7 @@ export function createParserSchema(
       addIssue({ message: encodeMessage(parsed.reason) });
       return NEVER;
     }),
+    limitLength(MAX_NAME_LENGTH),
   );
 }
 
@@ -83,6 +85,7 @@ export const rupeesSchema = createDecimalSchema(0, MAX_AMOUNT_RUPEES);
 export const nameSchema = v.pipe(
   shortStringSchema,
   v.transform(normalizeName),
+  limitLength(MAX_NAME_LENGTH),
   v.nonEmpty(REQUIRED_MESSAGE),
 );
 
@@ -90,6 +93,7 @@ export const optionalTextSchema = v.pipe(
   v.string(),
   limitLength(MAX_TEXT_LENGTH),
   v.transform(normalizeFreeText),
+  limitLength(MAX_TEXT_LENGTH),
 );
 export const textSchema = v.pipe(optionalTextSchema, v.nonEmpty(REQUIRED_MESSAGE));
 
