@@ -54,7 +54,10 @@ export default function createConfig(): ExpoConfig {
       },
       // A backup would copy identity documents off the phone.
       allowBackup: false,
-      blockedPermissions: ["android.permission.ACCESS_FINE_LOCATION"],
+      blockedPermissions: [
+        "android.permission.ACCESS_FINE_LOCATION",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
     },
     plugins: [
       "expo-router",
@@ -95,6 +98,6 @@ export default function createConfig(): ExpoConfig {
       ],
     ],
     experiments: { reactCompiler: true },
-    extra: { ...settings, eas: { projectId: process.env.EAS_PROJECT_ID } },
+    extra: { ...settings, eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   };
 }

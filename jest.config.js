@@ -20,5 +20,5 @@ function createNodeProject(name) {
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [createNodeProject("unit"), createNodeProject("server")],
+  projects: ["unit", "release", "server"].map(createNodeProject),
 };
