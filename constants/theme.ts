@@ -10,6 +10,7 @@ export const colors = {
   accent: "#8938d5",
   border: "rgba(137, 56, 213, 0.22)",
   controlBorder: "#6f5a94",
+  track: "#2c2c44",
   good: "#34d399",
   warning: "#fbbf24",
   danger: "#f87171",

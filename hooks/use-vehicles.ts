@@ -26,6 +26,17 @@ export function useVehicle(vehicleId: string | null): RecordResult<Vehicle> {
   return useRecordById("vehicles", { partnerId: useSession().accountId }, vehicleId);
 }
 
+/** Finds another of the partner's vehicles that holds `plate`. */
+export function useDuplicateVehicle(plate: string | null, vehicleId: string): Vehicle | null {
+  const { accountId } = useSession();
+  const { items } = useLiveList(plate === null ? null : selectVehiclesByPlate(accountId, [plate]));
+  return (
+    items.find(
+      ({ id, regNumber, holdsPlate }) => holdsPlate && regNumber === plate && id !== vehicleId,
+    ) ?? null
+  );
+}
+
 export function useVehicleCounts(): RecordResult<VehicleCounts> {
   return useLiveRecord({ collection: "vehicleCounts", key: useSession().accountId });
 }

@@ -14,7 +14,9 @@ export function BookingList({
   ...frame
 }: Pick<FrameProps, "title" | "headerActions" | "children">): ReactNode {
   const { t } = useTranslation();
-  const [phase, setPhase] = useState<(typeof PHASES)[number]>("upcoming");
+  const [selectedPhase, setPhase] = useState<(typeof PHASES)[number] | null>(null);
+  const hasOngoingTrip = useBookings("ongoing").items.length > 0;
+  const phase = selectedPhase ?? (hasOngoingTrip ? "ongoing" : "upcoming");
   const bookings = useBookings(phase);
   return (
     <ListScreen

@@ -9,10 +9,10 @@ import { radii, tones } from "@/constants/theme";
 import type { LoadState } from "@/hooks/use-live-list";
 import { Screen } from "./screen";
 
-export function Skeleton({ cardCount }: { cardCount: number }): ReactNode {
+export function Skeleton({ cardCount, testID }: { cardCount: number; testID?: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="md" accessible role="progressbar" aria-label={t("common.loading")}>
+    <Column gap="md" testID={testID} accessible role="progressbar" aria-label={t("common.loading")}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
           <View style={[styles.line, styles.shortLine]} />
@@ -28,7 +28,7 @@ export function LoadStatus({ state }: { state: LoadState }): ReactNode {
   const { t } = useTranslation();
   switch (state.status) {
     case "loading":
-      return <Skeleton cardCount={3} />;
+      return <Skeleton cardCount={3} testID="loading" />;
     case "offline":
       return (
         <EmptyState

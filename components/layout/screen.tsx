@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { SyncIndicator } from "@/components/sync/sync-indicator";
 import { IconButton } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
@@ -54,6 +55,7 @@ export function ScreenFrame({
           <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
+          {isSignedIn && <SyncIndicator />}
           {headerActions}
         </Row>
       </LinearGradient>

@@ -10,9 +10,9 @@ import { spacing, type Tone, tones } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-live-list";
 import { useStorageHealth, useSyncSummary } from "@/hooks/use-queue";
 
-function useQueueMessage(): { tone: Tone; text: string } | null {
+function useQueueProblem(): { tone: Tone; text: string } | null {
   const { t } = useTranslation();
-  const { uploadCount, callCount, refusedCount, retryError } = useSyncSummary();
+  const { refusedCount, retryError } = useSyncSummary();
   const { hasWriteFailed, unreadableCount } = useStorageHealth();
   if (hasWriteFailed) return { tone: "danger", text: t("sync.draftNotSaved") };
   if (unreadableCount > 0)
@@ -20,18 +20,14 @@ function useQueueMessage(): { tone: Tone; text: string } | null {
   if (refusedCount > 0) return { tone: "danger", text: t("sync.refused", { count: refusedCount }) };
   if (retryError?.code === "upload_quota_exceeded")
     return { tone: "warning", text: t("errors.upload_quota_exceeded") };
-  if (uploadCount > 0)
-    return { tone: "pending", text: t("sync.uploadsLeft", { count: uploadCount }) };
-  return callCount > 0
-    ? { tone: "pending", text: t("sync.changesLeft", { count: callCount }) }
-    : null;
+  return null;
 }
 
-/** Shows below every header that the phone is offline or has unsent work. */
+/** Shows below every header that the phone is offline, or that unsent work has a problem. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const message = useQueueMessage();
+  const message = useQueueProblem();
   return (
     <View aria-live="polite">
       {isOffline && (

@@ -28,5 +28,5 @@ export function SegmentMeter({
 }
 
 const styles = StyleSheet.create({
-  segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
+  segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.track },
 });

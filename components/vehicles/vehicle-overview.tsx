@@ -19,6 +19,7 @@ import { findNextDocument, getVehicleState, type VehicleState } from "@/domain/v
 import { createNewVehiclePath, getTicketFormPath } from "@/hooks/routes";
 import { useToday } from "@/hooks/use-clock";
 import { goBack } from "@/hooks/use-navigation";
+import { useOffers } from "@/hooks/use-offers";
 import { useQueuedTasks } from "@/hooks/use-queue";
 import { useDeleteVehicle } from "@/hooks/use-vehicles";
 import type { Vehicle } from "@/types/vehicles";
@@ -27,6 +28,11 @@ import { describeDetails, describeStatus, VehicleChip } from "./vehicle-summary"
 function StatusCard({ vehicle, state }: { vehicle: Vehicle; state: VehicleState }): ReactNode {
   const { t } = useTranslation();
   const nextDocument = findNextDocument(state);
+  const offers = useOffers(vehicle.id);
+  const needsService =
+    state.urgency === "fine" &&
+    offers.status === "ready" &&
+    !offers.items.some(({ enabled }) => enabled);
   return (
     <FeatureCard>
       <Row spreads wraps testID="vehicle-status">
@@ -34,8 +40,18 @@ function StatusCard({ vehicle, state }: { vehicle: Vehicle; state: VehicleState 
         <VehicleChip status={state.status} />
       </Row>
       <Caption>{describeDetails(t, vehicle, vehicle.ac)}</Caption>
-      <Text variant="heading">{describeStatus(t, vehicle, state)}</Text>
+      <Text variant="heading">
+        {needsService
+          ? t("vehicle.bookableNoService", { date: state.validThrough })
+          : describeStatus(t, vehicle, state)}
+      </Text>
       <DocumentMeter states={state.documents} />
+      {needsService && (
+        <Button
+          label={t("fares.set")}
+          onPress={() => router.push(`/vehicles/${vehicle.id}/services`)}
+        />
+      )}
       {!vehicle.holdsPlate && (
         <Button
           label={t("vehicle.disputePlate")}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { ChoiceField } from "@/components/forms/choice-field";
 import { SubmitButton } from "@/components/forms/submit-button";
 import { TextField } from "@/components/forms/text-field";
 import { DiscardDraftButton } from "@/components/sync/discard-draft-button";
+import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Plate } from "@/components/ui/plate";
 import { SwitchRow } from "@/components/ui/rows";
@@ -16,6 +18,7 @@ import { isSeatCountUnusual } from "@/domain/vehicle-details";
 import { BLANK_VEHICLE_VALUES, createVehicleFormSchema } from "@/domain/vehicle-draft";
 import { useToday } from "@/hooks/use-clock";
 import { useDraftForm } from "@/hooks/use-draft";
+import { useDuplicateVehicle } from "@/hooks/use-vehicles";
 import { VEHICLE_CATEGORIES } from "@/types/vehicles";
 import { type StepProps, StepScreen } from "./step-screen";
 
@@ -35,6 +38,7 @@ export function DetailsStep({
     name: ["regNumber", "category", "seats", "ac"],
   });
   const plate = parsePlate(regNumber);
+  const duplicate = useDuplicateVehicle(plate.ok ? plate.value : null, editor.draft.id);
   const seats = v.safeParse(seatsSchema, seatsText);
   return (
     <StepScreen
@@ -53,6 +57,18 @@ export function DetailsStep({
         />
       )}
       {plate.ok && <Plate plate={plate.value} isLarge />}
+      {duplicate && (
+        <Notice
+          tone="warning"
+          text={t("errors.plate_already_listed", { plate: duplicate.regNumber })}
+        >
+          <Button
+            label={t("vehicle.openExisting")}
+            variant="secondary"
+            onPress={() => router.push(`/vehicles/${duplicate.id}`)}
+          />
+        </Notice>
+      )}
       {isPlateLocked && <Caption>{t("editor.lockedHint")}</Caption>}
       <ChoiceField
         form={form}

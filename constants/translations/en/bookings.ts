@@ -88,7 +88,7 @@ export const trip = {
   interstateTax: "Interstate tax (₹)",
   hours: "Hours",
   minutes: "Minutes",
-  correctionHint: "Correct these only if they are wrong. The first figures stay on record.",
+  correctionHint: "Change the figures below only if they are wrong. The first ones stay on record.",
   unusualDistance:
     "That is {{km, number}} km, and the quote was for {{quotedKm, number}} km. Check both readings.",
   confirmDistance: "Yes, end at {{km, number}} km",

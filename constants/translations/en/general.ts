@@ -54,6 +54,7 @@ export const sync = {
   willRetry: "It did not go through yet. We will keep trying.",
   retryNow: "Retry now",
   upload: "Page or photo",
+  left: "{{number}} left",
   uploadsLeft_one: "{{count}} file left to upload",
   uploadsLeft_other: "{{count}} files left to upload",
   changesLeft_one: "{{count}} change waiting to send",

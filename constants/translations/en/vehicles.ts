@@ -18,14 +18,15 @@ export const vehicle = {
   until: "Papers valid to {{date, day}}",
   documentEnds: "{{kind, documentKind}} ends {{relative}}",
   bookable: "It can take bookings until {{date, day}}, and there is nothing to do now.",
-  bookableRenew:
-    "It can take bookings until {{date, day}}, so renew the {{kind, documentKind}} now.",
+  bookableNoService:
+    "It can take bookings until {{date, day}}, once you set its fares and switch a service on.",
+  bookableRenew: "It can take bookings until {{date, day}}, so renew {{kind, documentKind}} now.",
   bookableInReview: "It can take bookings until {{date, day}}, while we check what you sent.",
   blocked: "It cannot take bookings ({{causes}}).",
   blockedUntil: {
-    submit: "It cannot take bookings ({{causes}}), so add the {{kind, documentKind}} next.",
-    resubmit: "It cannot take bookings ({{causes}}), so send the {{kind, documentKind}} again.",
-    renew: "It cannot take bookings ({{causes}}), so renew the {{kind, documentKind}} now.",
+    submit: "It cannot take bookings ({{causes}}), so add {{kind, documentKind}} next.",
+    resubmit: "It cannot take bookings ({{causes}}), so send {{kind, documentKind}} again.",
+    renew: "It cannot take bookings ({{causes}}), so renew {{kind, documentKind}} now.",
     review: "It cannot take bookings yet ({{causes}}), and we will tell you when it can.",
   },
   causes: {

@@ -83,7 +83,7 @@ export const trip = {
   interstateTax: "दूसरे राज्य का टैक्स (₹)",
   hours: "घंटे",
   minutes: "मिनट",
-  correctionHint: "इन्हें गलत होने पर ही बदलें। पहले वाले आँकड़े रिकॉर्ड में रहेंगे।",
+  correctionHint: "नीचे के आँकड़े गलत होने पर ही बदलें। पहले वाले रिकॉर्ड में रहेंगे।",
   unusualDistance:
     "यह {{km, number}} किमी बनता है, जबकि बुकिंग {{quotedKm, number}} किमी की थी। दोनों रीडिंग जाँचें।",
   confirmDistance: "हाँ, {{km, number}} किमी पर ख़त्म करें",

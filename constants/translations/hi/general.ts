@@ -54,6 +54,7 @@ export const sync = {
   willRetry: "यह अभी नहीं पहुँचा। हम कोशिश करते रहेंगे।",
   retryNow: "अभी भेजें",
   upload: "पन्ना या फ़ोटो",
+  left: "{{number}} बाकी",
   uploadsLeft_one: "{{count}} फ़ाइल अपलोड होना बाकी",
   uploadsLeft_other: "{{count}} फ़ाइलें अपलोड होना बाकी",
   changesLeft_one: "{{count}} बदलाव भेजना बाकी",

@@ -18,6 +18,7 @@ export const vehicle = {
   until: "कागज़ {{date, day}} तक मान्य",
   documentEnds: "{{kind, documentKind}} {{relative}} ख़त्म",
   bookable: "यह {{date, day}} तक बुकिंग ले सकती है, और अभी कुछ नहीं करना है।",
+  bookableNoService: "किराया तय करके कोई सेवा चालू करते ही यह {{date, day}} तक बुकिंग ले सकती है।",
   bookableRenew: "यह {{date, day}} तक बुकिंग ले सकती है, इसलिए {{kind, documentKind}} अभी रिन्यू करें।",
   bookableInReview: "यह {{date, day}} तक बुकिंग ले सकती है, और आपका भेजा कागज़ जाँच में है।",
   blocked: "यह बुकिंग नहीं ले सकती ({{causes}})।",
