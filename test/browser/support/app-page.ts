@@ -73,6 +73,18 @@ export class AppPage {
     return this.page.context().setOffline(isOffline);
   }
 
+  waitUntilSynced() {
+    return expect(this.getTestId("sync-indicator")).toHaveCount(0, { timeout: 60_000 });
+  }
+
+  writeStorage(key, value) {
+    return this.page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
+  }
+
+  readStorage() {
+    return this.page.evaluate(() => ({ ...localStorage }));
+  }
+
   async readCode(phone) {
     const { docs } = await this.server.ports.firestore
       .collection(SENT_SMS_COLLECTION)
@@ -97,7 +109,7 @@ export class AppPage {
   }
 
   /** Opens `path` with the stored sign-in that Firebase Auth would have left for `caller`. */
-  async openAs(caller, path = "/") {
+  async openAs(caller, path = "/", language = "en") {
     const { idToken, refreshToken } = await createTokens(this.server.ports.auth, caller.id);
     const user = {
       uid: caller.id,
@@ -110,14 +122,9 @@ export class AppPage {
       },
     };
     await this.page.goto("/metadata.json");
-    await this.page.evaluate(
-      ([key, value]) => localStorage.setItem(key, value),
-      [`firebase:authUser:${API_KEY}:[DEFAULT]`, JSON.stringify(user)],
-    );
-    await this.page.evaluate((accountId) => {
-      const entry = { version: 1, value: { language: "en", clockOffsetMs: 0, accountId } };
-      localStorage.setItem("peela/device/preferences/current", JSON.stringify(entry));
-    }, caller.id);
+    await this.writeStorage(`firebase:authUser:${API_KEY}:[DEFAULT]`, JSON.stringify(user));
+    const preferences = { version: 1, value: { language, clockOffsetMs: 0, accountId: caller.id } };
+    await this.writeStorage("peela/device/preferences/current", JSON.stringify(preferences));
     await this.page.goto(path);
   }
 }

@@ -1,4 +1,6 @@
 import { expect } from "@playwright/test";
+import { registerPartner } from "@/dev/seed/listings";
+import { createPhone } from "../../support/identifiers";
 import { createSmallImage } from "../../support/sample-files";
 
 export async function fillDetails(app, regNumber) {
@@ -48,4 +50,21 @@ export async function fillListing(app, regNumber, { photo, page, insurancePdf } 
   await addPage(app, page);
   await app.tapButton("Save and continue");
   await expect(app.getButton("Save vehicle")).toBeVisible();
+}
+
+/** Opens the editor of a new partner who has seen their empty list. Resolves to the partner. */
+export async function openEditor(app) {
+  const partner = await registerPartner(app.server, createPhone(), "solo");
+  await app.openAs(partner, "/vehicles");
+  await expect(app.getHeading("Add your first vehicle")).toBeVisible();
+  await app.tapButton("Add vehicle");
+  return partner;
+}
+
+export async function sendRenewal(app, fields) {
+  await app.fillFields(fields);
+  await addPage(app);
+  await app.tapButton("Send for review");
+  await expect(app.getButton("Send for review")).toBeHidden();
+  await app.waitUntilSynced();
 }
