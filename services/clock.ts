@@ -3,7 +3,7 @@ import { SECOND_MS } from "@/constants/time";
 import type { EpochMs } from "@/types/common";
 import type { Preferences } from "./storage/preferences";
 
-/** Differences below this are network delay, not clock error. */
+/** A smaller clock error is not corrected. */
 const OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
 
 /** The device's time, corrected by the last known server offset. */
@@ -11,7 +11,8 @@ export interface Clock {
   /** Updated every second. */
   store: StoreApi<{ now: EpochMs }>;
   getNow(): EpochMs;
-  recordServerTime(serverTime: EpochMs): void;
+  /** `sentAt` is the value of `getNow` when the request that returned `serverTime` began. */
+  recordServerTime(serverTime: EpochMs, sentAt: EpochMs): void;
 }
 
 export function createClock(preferences: StoreApi<Preferences>): Clock {
@@ -21,8 +22,11 @@ export function createClock(preferences: StoreApi<Preferences>): Clock {
   return {
     store,
     getNow,
-    recordServerTime(serverTime) {
-      if (Math.abs(serverTime - getNow()) < OFFSET_TOLERANCE_MS) return;
+    recordServerTime(serverTime, sentAt) {
+      // A reply is read late on a slow link or in a suspended app, which is not a clock error.
+      const isWithinRequest =
+        serverTime > sentAt - OFFSET_TOLERANCE_MS && serverTime < getNow() + OFFSET_TOLERANCE_MS;
+      if (isWithinRequest) return;
       preferences.setState({ clockOffsetMs: serverTime - Date.now() });
       store.setState({ now: getNow() });
     },

@@ -2,14 +2,18 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/domain/app-error";
+import { ignoreError } from "./ignore-error";
 
 export type Network = StoreApi<{ isConnected: boolean }>;
 
 export function createNetwork(): Network {
   const network = createStore(() => ({ isConnected: true }));
-  const setNetworkState = (state: NetworkState): void =>
-    network.setState({ isConnected: state.isConnected !== false });
-  const refreshState = (): void => void getNetworkStateAsync().then(setNetworkState);
+  function setNetworkState(state: NetworkState): void {
+    const isConnected = state.isConnected !== false;
+    // Android also reports each change of signal quality, which must not cancel retry delays.
+    if (isConnected !== network.getState().isConnected) network.setState({ isConnected });
+  }
+  const refreshState = (): void => void getNetworkStateAsync().then(setNetworkState, ignoreError);
   refreshState();
   addNetworkStateListener(setNetworkState);
   // A suspended app misses network events.

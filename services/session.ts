@@ -14,6 +14,7 @@ import { trimFileCache } from "./media/file-cache";
 import { type QueueRunner, startQueueRunner } from "./queue/queue-runner";
 import { loadQueue, type Queue } from "./queue/queue-store";
 import { createTaskSender } from "./queue/task-sender";
+import { removeSubmittedDrafts } from "./queue/unsent-work";
 import { type Drafts, loadDrafts } from "./storage/drafts";
 import { clearStorage } from "./storage/record-storage";
 import { loadSavedLists, type SavedLists } from "./storage/saved-lists";
@@ -50,6 +51,7 @@ export async function openSession(device: Device, accountId: string): Promise<Se
     loadDrafts(accountId),
     loadQueue(accountId),
   ]);
+  await removeSubmittedDrafts({ queue, drafts });
   const callFunction = createFunctionClient(device, accountId);
   const localFiles = ports.fileSystem.openStore(accountId);
   const media = ports.createMediaStore(callFunction, localFiles);

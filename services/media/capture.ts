@@ -82,7 +82,9 @@ export function rotateFile(
   target: CaptureTarget & { replacedKey: string },
   name: string,
 ): Promise<void> {
-  return importFiles(session, draft, target, async () => [
-    { uri: await session.media.get(target.replacedKey), name, rotationDegrees: 90 },
-  ]);
+  return importFiles(session, draft, target, async () => {
+    // An edit's draft is not stored before its first change.
+    await session.drafts.save(session.drafts.resolve(draft));
+    return [{ uri: await session.media.get(target.replacedKey), name, rotationDegrees: 90 }];
+  });
 }

@@ -49,6 +49,8 @@ async function renderImage(
   } finally {
     context.release();
     source.release();
+    // `loadAsync` has no cache option, and its copy of a document would outlive a sign-out.
+    await Image.clearDiskCache();
   }
 }
 

@@ -41,6 +41,15 @@ function assertFileFits(
   }
 }
 
+function toImportError({ name }: PickedFile, error: unknown): AppError {
+  const message = `reading or converting the file failed: ${String(error)}`;
+  // The manipulator writes its result to the cache directory.
+  if (message.includes("ENOSPC")) return new AppError("storage_full", message);
+  return new AppError(isPdfKey(name.toLowerCase()) ? "not_a_pdf" : "image_unreadable", message, {
+    name,
+  });
+}
+
 async function preparePdf(
   fileSystem: FileSystem,
   { uri, name }: PickedFile,
@@ -72,8 +81,7 @@ async function prepareImage(
     for (const { uri } of images) fileSystem.releaseUri(uri);
     return images;
   } catch (error) {
-    const code = isPdfKey(file.name.toLowerCase()) ? "not_a_pdf" : "image_unreadable";
-    throw new AppError(code, `image conversion failed: ${String(error)}`, { name: file.name });
+    throw toImportError(file, error);
   }
 }
 
@@ -100,7 +108,7 @@ export function discardSectionFile(
   );
 }
 
-/** Checks and converts a picked file, stores it, queues its upload and adds it to the draft. */
+/** Checks and converts a picked file, stores it, queues its upload and adds it to the stored draft. */
 export async function importFile(
   session: Session,
   draft: Draft,
@@ -108,7 +116,9 @@ export async function importFile(
   file: PickedFile,
 ): Promise<void> {
   const { fileSystem } = session.ports;
-  const header = await fileSystem.readUri(file.uri, FILE_HEADER_BYTES);
+  const header = await fileSystem.readUri(file.uri, FILE_HEADER_BYTES).catch((error: unknown) => {
+    throw toImportError(file, error);
+  });
   if (header.length === 0)
     throw new AppError("file_empty", "the file has no bytes", { name: file.name });
   const isPdf = detectExtension(header) === "pdf";
@@ -122,6 +132,10 @@ export async function importFile(
     ? await preparePdf(fileSystem, file, fileKey)
     : await prepareImage(fileSystem, file, fileKey, getSectionRules(section).kind);
   for (const prepared of preparedFiles) await storeFile(session, prepared);
+
+  // Updating a draft that was discarded during the conversion would store it again.
+  if (!session.drafts.store.getState().drafts[draft.id])
+    return discardSectionFile(session, section, fileKey);
 
   await session.drafts.update(draft, (current) => {
     const keys = getFileKeys(current, section).map((key) => (key === replacedKey ? fileKey : key));

@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { AppError } from "@/domain/app-error";
 import type { CaptureSource } from "@/types/drafts";
+import type { ErrorCode } from "@/types/errors";
 
 export interface PickedFile {
   uri: string;
@@ -16,10 +17,21 @@ function listPickedImages(result: ImagePicker.ImagePickerResult): PickedFile[] {
   }));
 }
 
+/** By the `code` of the picker's native error. */
+const CAMERA_ERROR_CODES: Record<string, ErrorCode> = {
+  // Android 9 and older also ask for the storage permission as the camera opens.
+  ERR_USER_REJECTED_PERMISSIONS: "photos_denied",
+  ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: "link_unsupported",
+};
+
+function throwCameraError(error: Error & { code?: string }): never {
+  throw new AppError(CAMERA_ERROR_CODES[error.code ?? ""] ?? "internal", error.message);
+}
+
 async function takePhoto(): Promise<PickedFile[]> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new AppError("camera_denied", "the camera permission is denied");
-  return listPickedImages(await ImagePicker.launchCameraAsync());
+  return listPickedImages(await ImagePicker.launchCameraAsync().catch(throwCameraError));
 }
 
 async function pickFromGallery(maxCount: number): Promise<PickedFile[]> {

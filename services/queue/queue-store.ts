@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { QueueItem, QueueTask } from "@/types/queue";
 import { ignoreError } from "../ignore-error";
+import { draftShape } from "../storage/drafts";
 import { createRecordStorage } from "../storage/record-storage";
 
 const MAX_ACKNOWLEDGED_ITEMS = 30;
@@ -30,14 +31,15 @@ export interface Queue {
 const itemShape = v.object({
   id: v.string(),
   sequence: v.number(),
-  status: v.string(),
+  status: v.picklist(["waiting", "attempted", "refused"]),
+  error: v.nullable(v.object({ code: v.string(), params: v.object({}) })),
   task: v.variant("name", [
     v.object({ name: v.literal("upload"), fileKey: v.string() }),
     v.object({ name: v.literal("recordTripAction"), input: v.object({}), booking: v.object({}) }),
     v.object({
       name: v.picklist(["saveVehicle", "submitDocument", "addDriver"]),
       input: v.object({}),
-      draft: v.object({}),
+      draft: draftShape,
     }),
   ]),
 });

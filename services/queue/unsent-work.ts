@@ -5,14 +5,32 @@ import type { QueuedCall, QueueItem } from "@/types/queue";
 import { ignoreError } from "../ignore-error";
 import type { Session } from "../session";
 
-// Work moves between the drafts and the queue. It is always stored in its new home first.
+// Work moves between the drafts and the queue. It is always written to its destination first.
 
 export async function submitDraft(
   { queue, drafts }: Session,
   call: Extract<QueuedCall, { draft: Draft }>,
 ): Promise<void> {
   await queue.add(call);
-  await drafts.remove(call.draft.id);
+  // The call is queued, and reporting a failure would make the user submit it again.
+  await drafts.remove(call.draft.id).catch(ignoreError);
+}
+
+function serializeInput({ forms, fileKeys }: Draft): string {
+  return JSON.stringify([forms, fileKeys]);
+}
+
+/** Removes each draft that a queued call also holds, as after an interrupted move between them. */
+export async function removeSubmittedDrafts({
+  queue,
+  drafts,
+}: Pick<Session, "queue" | "drafts">): Promise<void> {
+  for (const { task } of queue.store.getState().items) {
+    if (!("draft" in task)) continue;
+    const draft = drafts.store.getState().drafts[task.draft.id];
+    if (draft && serializeInput(draft) === serializeInput(task.draft))
+      await drafts.remove(draft.id).catch(ignoreError);
+  }
 }
 
 /** Turns a refused or not yet attempted call back into its draft. */
@@ -27,8 +45,17 @@ export async function restoreDraft(
     draft.subject.type === "vehicle" && revision !== undefined
       ? { ...draft, stepIndex: 0, subject: { ...draft.subject, baseRevision: Number(revision) } }
       : { ...draft, stepIndex: 0 };
-  if (!(await drafts.save(restored)))
-    throw new AppError("storage_full", `draft ${draft.id} was not written`);
+  const isWritten = await drafts.save(restored);
+  // The runner can start the call while the draft is being written.
+  const isUnsent = queue.store
+    .getState()
+    .items.some(({ id, status }) => id === item.id && status !== "attempted");
+  if (!isWritten || !isUnsent) {
+    await drafts.remove(draft.id).catch(ignoreError);
+    throw isWritten
+      ? new AppError("not_found", `item ${item.id} is already being sent`)
+      : new AppError("storage_full", `draft ${draft.id} was not written`);
+  }
   await queue.remove(item.id);
   return restored;
 }

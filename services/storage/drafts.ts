@@ -5,7 +5,7 @@ import { createRecordStorage } from "./record-storage";
 
 interface DraftsState {
   drafts: Record<string, Draft>;
-  /** True if the last change exists only in memory. */
+  /** True if any draft's last change exists only in memory. */
   hasWriteFailed: boolean;
   unreadableIds: string[];
 }
@@ -20,7 +20,7 @@ export interface Drafts {
   remove(id: string): Promise<void>;
 }
 
-const draftShape = v.object({
+export const draftShape = v.object({
   id: v.string(),
   subject: v.object({ type: v.string() }),
   stepIndex: v.number(),
@@ -37,6 +37,8 @@ export async function loadDrafts(accountId: string): Promise<Drafts> {
     unreadableIds,
   }));
 
+  const unwrittenIds = new Set<string>();
+
   function resolve(initial: Draft): Draft {
     return store.getState().drafts[initial.id] ?? initial;
   }
@@ -47,14 +49,18 @@ export async function loadDrafts(accountId: string): Promise<Drafts> {
       () => true,
       () => false,
     );
-    store.setState({ hasWriteFailed: !isWritten });
+    if (isWritten) unwrittenIds.delete(draft.id);
+    else unwrittenIds.add(draft.id);
+    store.setState({ hasWriteFailed: unwrittenIds.size > 0 });
     return isWritten;
   }
 
   async function remove(id: string): Promise<void> {
     const { [id]: removed, ...drafts } = store.getState().drafts;
+    unwrittenIds.delete(id);
     store.setState((state) => ({
       drafts,
+      hasWriteFailed: unwrittenIds.size > 0,
       unreadableIds: state.unreadableIds.filter((other) => other !== id),
     }));
     await storage.remove(id);

@@ -18,6 +18,17 @@ async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+/** Never rejects, because the app must start on a damaged database. A failed read yields null. */
+async function readEntries(prefix: string): Promise<readonly (readonly [string, string | null])[]> {
+  const keys = await listKeys(prefix).catch((): string[] => []);
+  const readEntry = async (key: string): Promise<[string, string | null]> => [
+    key,
+    await AsyncStorage.getItem(key).catch(() => null),
+  ];
+  // On Android, one unreadable row fails the whole batch.
+  return AsyncStorage.multiGet(keys).catch(() => Promise.all(keys.map(readEntry)));
+}
+
 function decodeEntry<Value>(text: string | null, shape: v.GenericSchema): Value | null {
   const entrySchema = v.object({
     version: v.literal(FORMAT_VERSION),
@@ -37,7 +48,7 @@ export function createRecordStorage<Value>(
     async load() {
       const records: Record<string, Value> = {};
       const unreadableIds: string[] = [];
-      for (const [key, text] of await AsyncStorage.multiGet(await listKeys(prefix))) {
+      for (const [key, text] of await readEntries(prefix)) {
         const id = key.slice(prefix.length);
         const value = decodeEntry<Value>(text, shape);
         if (value === null) unreadableIds.push(id);

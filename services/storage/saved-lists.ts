@@ -35,7 +35,8 @@ const shape = v.object({
 
 export async function loadSavedLists(accountId: string): Promise<SavedLists> {
   const storage = createRecordStorage<SavedList>(`${accountId}/lists`, shape);
-  const { records: lists } = await storage.load();
+  const { records: lists, unreadableIds } = await storage.load();
+  for (const key of unreadableIds) storage.remove(key).catch(ignoreError);
 
   function listNewestFirst(): [string, SavedList][] {
     return Object.entries(lists).sort(([, left], [, right]) => right.sequence - left.sequence);
