@@ -46,7 +46,14 @@ function startEmulators(): Promise<void> {
 }
 
 function startApp(): void {
-  const args = [require.resolve("expo/bin/cli"), "start", "--web", "--port", String(PORTS.app)];
+  const args = [
+    require.resolve("expo/bin/cli"),
+    "start",
+    "--web",
+    "--localhost",
+    "--port",
+    String(PORTS.app),
+  ];
   superviseChild(
     spawn(process.execPath, args, {
       cwd: "dev",

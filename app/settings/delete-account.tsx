@@ -5,15 +5,14 @@ import { ListScreen } from "@/components/layout/list-screen";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { bindAction } from "@/hooks/use-action";
 import { useBookings } from "@/hooks/use-bookings";
-import { useFunction } from "@/hooks/use-function";
+import { useDeleteAccount } from "@/hooks/use-signed-in-account";
 
 export default function DeleteAccountRoute(): ReactNode {
   const { t } = useTranslation();
   const upcoming = useBookings("upcoming");
   const blockingBookings = [...useBookings("ongoing").items, ...upcoming.items];
-  const deleteAccount = bindAction(useFunction("deleteAccount"), {});
+  const deleteAccount = useDeleteAccount();
   const isBlocked = blockingBookings.length > 0;
   return (
     <ListScreen

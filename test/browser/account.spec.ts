@@ -168,3 +168,14 @@ test("deleting the account signs out and leaves nothing of it on the phone", asy
   await expect(app.getButton("Send code")).toBeVisible();
   await expect.poll(async () => JSON.stringify(await app.readStorage())).not.toContain(partner.id);
 });
+
+test("an account that is deleted on another phone is signed out on this one", async ({
+  app,
+  server,
+}) => {
+  const partner = await registerPartner(server, createPhone(), "solo");
+  await app.openAs(partner);
+  await expect(app.getHeading("Get verified")).toBeVisible();
+  await partner.call("deleteAccount", {});
+  await expect(app.getButton("Send code")).toBeVisible();
+});

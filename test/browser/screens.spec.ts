@@ -151,6 +151,24 @@ for (const [language, text] of Object.entries(DICTIONARIES)) {
       await checkScreen(page, `${language}-trip-bill`);
     });
 
+    test("a list that is loading, offline or failed", async ({ app, page, server }) => {
+      const partner = await registerPartner(server, createPhone(), "solo");
+      // The rules deny the bookings of a fleet that is not the caller's.
+      await server.ports.database.merge("accounts", partner.id, { partnerId: randomUUID() });
+      await app.openAs(partner, "/requests", language);
+      await expect(app.getHeading(text.load.failedTitle)).toBeVisible();
+      await checkScreen(page, `${language}-list-failed`);
+
+      await page.route("**/Listen/**", () => {});
+      await app.openTab(text.vehicles.title);
+      await expect(app.getTestId("loading")).toBeVisible();
+      await checkScreen(page, `${language}-list-loading`);
+
+      await app.setOffline(true);
+      await expect(app.getHeading(text.load.offlineTitle)).toBeVisible();
+      await checkScreen(page, `${language}-list-offline`);
+    });
+
     test("a fleet driver's screens", async ({ app, page, server }) => {
       await app.openAs(await server.signIn(TEST_LOGINS["Fleet driver"]), "/", language);
       await checkPaths(page, `${language}-driver`, { trips: "/", settings: "/settings" });
