@@ -55,7 +55,9 @@ async function writeRequest(
     vehicleId: offer.vehicleId,
     ...getBookingWindow(input, rates),
   };
-  const { vehicle } = await requireAvailableVehicle(transaction, reservation, now);
+  // A request reserves nothing, so its overlap query need not lock out other requests.
+  const reader = { ...transaction, query: transaction.unlocked.query };
+  const { vehicle } = await requireAvailableVehicle(reader, reservation, now);
   const booking = createBooking(input, vehicle, rates, now);
   writeBooking(context, booking);
   sendBookingNotification(context, booking, "request_received");

@@ -22,6 +22,8 @@ export interface Reader {
 
 /** Writes are buffered until the callback returns. A read may follow a write, but does not see it. */
 export interface Transaction extends Reader {
+  /** Reads the latest committed records without locking them. */
+  unlocked: Reader;
   set<Name extends Collection>(collection: Name, key: string, record: Collections[Name]): void;
   merge<Name extends Collection>(
     collection: Name,
@@ -91,6 +93,7 @@ async function runTransaction<Result>(
     const tasks: (() => Promise<unknown>)[] = [];
     const result = await callback({
       ...createReader(firestore, transaction),
+      unlocked: createReader(firestore),
       set: (collection, key, record: object) =>
         writes.push(() => transaction.set(firestore.collection(collection).doc(key), record)),
       merge: (collection, key, fields) =>

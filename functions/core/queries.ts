@@ -83,6 +83,8 @@ export function selectOpenBookings(equals: {
   return createQuery("bookings", {
     equals,
     where: [["phase", "in", ["request", "upcoming", "ongoing"]]],
+    // The order selects a composite index. Merging single-field indexes would scan past bookings.
+    orderBy: [["windowEndAt", "asc"]],
     limit: MAX_OPEN_BOOKINGS,
   });
 }

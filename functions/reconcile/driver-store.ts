@@ -5,7 +5,7 @@ import { type DriverAggregate, reconcileDriver } from "@/domain/reconcile/driver
 import type { Driver } from "@/types/accounts";
 import type { DocumentVersion } from "@/types/documents";
 import { type Context, runInTransaction, type TransactionContext } from "../core/context";
-import type { Reader } from "../core/database";
+import type { Transaction } from "../core/database";
 import { createFileUsage, updateFileUsage } from "../files/file-usage";
 import { sendNotification } from "../notifications/send-notification";
 import { updatePartnerVerification } from "./partner-verification";
@@ -13,15 +13,14 @@ import { readVersions, writeVersions } from "./version-store";
 
 /** Resolves to null unless the driver is active in the partner's fleet. */
 export async function readDriverAggregate(
-  reader: Reader,
+  transaction: Transaction,
   partnerId: string,
   driverId: string,
 ): Promise<DriverAggregate | null> {
-  const [driver, versions] = await Promise.all([
-    reader.get("drivers", getDriverKey({ partnerId, id: driverId })),
-    readVersions(reader, partnerId, "driver", driverId),
-  ]);
-  return driver?.status === "active" ? { driver, versions } : null;
+  const driver = await transaction.get("drivers", getDriverKey({ partnerId, id: driverId }));
+  if (driver?.status !== "active") return null;
+  const versions = await readVersions(transaction.unlocked, partnerId, "driver", driverId);
+  return { driver, versions };
 }
 
 /** Attaches the pages that `versions` add, and erases at once those that they no longer use. */
@@ -49,11 +48,11 @@ export async function commitDriver(
   const { partnerId, isOwner } = stored.driver;
   const result = reconcileDriver({ ...stored, versions: editedVersions }, dayInIndia(now));
 
-  await Promise.all([
+  const [changedVersionCount] = await Promise.all([
     writeVersions(context, stored.versions, result.versions),
     updateDriverFiles(context, stored, result.versions),
   ]);
-  if (!isDeepStrictEqual(result.driver, stored.driver)) {
+  if (changedVersionCount > 0 || !isDeepStrictEqual(result.driver, stored.driver)) {
     transaction.set("drivers", getDriverKey(result.driver), result.driver);
   }
   for (const content of result.notifications) sendNotification(context, { partnerId }, content);

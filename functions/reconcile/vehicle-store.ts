@@ -5,7 +5,7 @@ import { getThumbnailKey } from "@/domain/files";
 import { reconcileVehicle, type VehicleAggregate } from "@/domain/reconcile/vehicle";
 import type { Urgency, Vehicle } from "@/types/vehicles";
 import { type Context, runInTransaction, type TransactionContext } from "../core/context";
-import type { Reader, Transaction } from "../core/database";
+import type { Transaction } from "../core/database";
 import { selectMatching } from "../core/queries";
 import { createFileUsage, type FileUsage, updateFileUsage } from "../files/file-usage";
 import { sendNotification } from "../notifications/send-notification";
@@ -13,15 +13,14 @@ import { readVersions, writeVersions } from "./version-store";
 
 /** Resolves to null if the vehicle does not exist or belongs to another partner. */
 export async function readVehicleAggregate(
-  reader: Reader,
+  transaction: Transaction,
   partnerId: string,
   vehicleId: string,
 ): Promise<VehicleAggregate | null> {
-  const [vehicle, versions] = await Promise.all([
-    reader.get("vehicles", vehicleId),
-    readVersions(reader, partnerId, "vehicle", vehicleId),
-  ]);
-  return vehicle?.partnerId === partnerId ? { vehicle, versions } : null;
+  const vehicle = await transaction.get("vehicles", vehicleId);
+  if (vehicle?.partnerId !== partnerId) return null;
+  const versions = await readVersions(transaction.unlocked, partnerId, "vehicle", vehicleId);
+  return { vehicle, versions };
 }
 
 export function getVehicleFileUsage({ vehicle, versions }: VehicleAggregate): FileUsage {
@@ -72,7 +71,7 @@ export async function commitVehicle(
     dayInIndia(now),
   );
 
-  await Promise.all([
+  const [changedVersionCount] = await Promise.all([
     writeVersions(context, stored.versions, result.versions),
     updateFileUsage(context, {
       partnerId,
@@ -84,7 +83,7 @@ export async function commitVehicle(
   ]);
   if (result.vehicle.category !== stored.vehicle.category)
     await updateOfferCategories(transaction, result.vehicle);
-  if (!isDeepStrictEqual(result.vehicle, stored.vehicle))
+  if (changedVersionCount > 0 || !isDeepStrictEqual(result.vehicle, stored.vehicle))
     transaction.set("vehicles", id, result.vehicle);
 
   const isNew = stored.vehicle.revision === 0;

@@ -5,6 +5,9 @@ import type { TransactionContext } from "../core/context";
 import type { Reader } from "../core/database";
 import { selectVersions } from "../core/queries";
 
+// A vehicle's or driver's record is the lock on its versions. A transaction reads that record
+// before the versions and writes it with any of them, so the query needs no lock on an index range.
+
 /** Reads every version of one vehicle's or driver's documents, oldest first. */
 export async function readVersions(
   reader: Reader,
@@ -18,12 +21,12 @@ export async function readVersions(
     .sort((left, right) => left.createdAt - right.createdAt);
 }
 
-/** Writes the versions in `after` that are new or differ from `before`. */
+/** Writes the versions in `after` that are new or differ from `before`, and resolves to their count. */
 export async function writeVersions(
   { transaction, now }: TransactionContext,
   before: DocumentVersion[],
   after: DocumentVersion[],
-): Promise<void> {
+): Promise<number> {
   const storedById = new Map(before.map((version) => [version.id, version]));
   const ids = after.map(({ id }) => id);
   // The caller chooses new ids, so one could name somebody else's document.
@@ -36,9 +39,11 @@ export async function writeVersions(
       field: "document.id",
     });
   }
-  for (const version of after) {
-    if (!isDeepStrictEqual(version, storedById.get(version.id))) {
-      transaction.set("documents", version.id, { ...version, updatedAt: now });
-    }
+  const changedVersions = after.filter(
+    (version) => !isDeepStrictEqual(version, storedById.get(version.id)),
+  );
+  for (const version of changedVersions) {
+    transaction.set("documents", version.id, { ...version, updatedAt: now });
   }
+  return changedVersions.length;
 }

@@ -68,7 +68,8 @@ async function readOrCreateAggregate(
   const existing = await transaction.get("vehicles", input.vehicleId);
   if (existing) {
     const vehicle = requireOwnRecord(existing, caller, "vehicleId");
-    return { vehicle, versions: await readVersions(transaction, caller.id, "vehicle", vehicle.id) };
+    const versions = await readVersions(transaction.unlocked, caller.id, "vehicle", vehicle.id);
+    return { vehicle, versions };
   }
   if (input.baseRevision > 0)
     throw new AppError("vehicle_deleted", "vehicleId matches no record", { revision: 0 });
