@@ -1,8 +1,13 @@
 import { EARLY_WARNING_DAYS, FINAL_WARNING_DAYS } from "@/constants/limits";
 import type { Day } from "@/types/common";
-import type { DocumentKind, DocumentState, DocumentVersion } from "@/types/documents";
+import type {
+  DocumentKind,
+  DocumentState,
+  DocumentVersion,
+  OwnedDocument,
+} from "@/types/documents";
 import type { NotificationCode, NotificationContent } from "@/types/notifications";
-import { addDays, countDaysBetween, findEarliestDay } from "../calendar";
+import { addDays, countDaysBetween, findEarliestDay, findLatestDay } from "../calendar";
 import { coveredThrough } from "../cover";
 import { isApprovedOrExpired } from "../document-kinds";
 import { hasCoverage, hasEnded } from "../document-state";
@@ -57,7 +62,7 @@ function getWarningKey(state: DatedState): string {
 
 function createNotification(
   code: NotificationCode,
-  owner: DocumentOwner,
+  owner: Pick<DocumentOwner, "id" | "label">,
   state: DatedState,
 ): NotificationContent {
   return {
@@ -65,6 +70,23 @@ function createNotification(
     params: { kind: state.kind, owner: owner.label, date: state.lastDay },
     target: { screen: "document", ownerId: owner.id, kind: state.kind },
   };
+}
+
+/** Returns the warning that applies to a document in `state`, whether or not it was sent. */
+export function findCurrentWarning({
+  ownerId,
+  ownerLabel,
+  state,
+}: OwnedDocument): NotificationContent | null {
+  if (!hasOwnExpiry(state) || state.status !== "expiring") return null;
+  return createNotification(getWarningCode(state), { id: ownerId, label: ownerLabel }, state);
+}
+
+/** A call that began before midnight can commit after the expiry job, and must not undo its work. */
+export function getReconcileDay(versions: DocumentVersion[], callDay: Day): Day {
+  const expiredVersions = versions.filter(({ status }) => status === "expired");
+  const lastExpiredDay = findLatestDay(expiredVersions.map(({ expiryDate }) => expiryDate));
+  return lastExpiredDay === callDay ? addDays(callDay, 1) : callDay;
 }
 
 function findNextCheckDay(

@@ -45,10 +45,8 @@ export interface Digest {
   id: string;
   partnerId: string;
   sendAt: EpochMs;
-  warningCount: number;
-  finalWarningCount?: number;
-  /** The parameters of one final warning, which the SMS names. */
-  finalWarning?: MessageParams;
+  /** One `{ownerId}/{kind}/{date}/{code}` for each warning. */
+  warningKeys: string[];
 }
 
 /** `smsOutbox/{notificationId}` */

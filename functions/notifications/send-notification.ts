@@ -1,12 +1,9 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { randomUUID } from "node:crypto";
-import { DIGEST_HOUR } from "@/constants/limits";
-import { getTimeInIndia } from "@/domain/calendar";
-import { getNextDigestDay } from "@/domain/expiry-alerts";
 import { createI18n } from "@/domain/i18n";
 import type { NotificationContent, NotificationTarget } from "@/types/notifications";
 import type { TransactionContext } from "../core/context";
 import { DELIVERY_RULES } from "./delivery-rules";
+import { addToDigest } from "./digest-store";
 import { enqueueSms } from "./sms-outbox";
 
 const english = createI18n("en");
@@ -23,25 +20,6 @@ function getRefId(target: NotificationTarget, partnerId: string): string {
   if (target.screen === "document") return target.ownerId;
   if (target.screen === "vehicle") return target.vehicleId;
   return target.screen === "booking" ? target.bookingId : partnerId;
-}
-
-function addToDigest(
-  { transaction, now }: TransactionContext,
-  partnerId: string,
-  warning: NotificationContent,
-): void {
-  const day = getNextDigestDay(now);
-  const id = `${partnerId}_${day}`;
-  transaction.merge("digests", id, {
-    id,
-    partnerId,
-    sendAt: getTimeInIndia(day, DIGEST_HOUR),
-    warningCount: FieldValue.increment(1),
-    ...(warning.code === "final_warning" && {
-      finalWarningCount: FieldValue.increment(1),
-      finalWarning: warning.params,
-    }),
-  });
 }
 
 /** Writes a notification, and its SMS or digest entry, in the transaction of its cause. */
@@ -64,7 +42,7 @@ export function sendNotification(
     at: now,
   };
   push.send(recipientId, payload, transaction);
-  if (alert === "digest") addToDigest(context, partnerId, content);
+  if (alert === "digest") addToDigest(context, partnerId, payload.refId, content);
   if (sms && !isSilent) {
     enqueueSms(context, {
       id: payload.id,

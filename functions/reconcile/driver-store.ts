@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { dayInIndia } from "@/domain/calendar";
 import { getDriverKey } from "@/domain/drivers";
+import { getReconcileDay } from "@/domain/reconcile/documents";
 import { type DriverAggregate, reconcileDriver } from "@/domain/reconcile/driver";
 import type { Driver } from "@/types/accounts";
 import type { DocumentVersion } from "@/types/documents";
@@ -46,7 +47,8 @@ export async function commitDriver(
 ): Promise<void> {
   const { transaction, now } = context;
   const { partnerId, isOwner } = stored.driver;
-  const result = reconcileDriver({ ...stored, versions: editedVersions }, dayInIndia(now));
+  const today = getReconcileDay(stored.versions, dayInIndia(now));
+  const result = reconcileDriver({ ...stored, versions: editedVersions }, today);
 
   const [changedVersionCount] = await Promise.all([
     writeVersions(context, stored.versions, result.versions),

@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { isDeepStrictEqual } from "node:util";
 import { dayInIndia } from "@/domain/calendar";
 import { getThumbnailKey } from "@/domain/files";
+import { getReconcileDay } from "@/domain/reconcile/documents";
 import { reconcileVehicle, type VehicleAggregate } from "@/domain/reconcile/vehicle";
 import type { Urgency, Vehicle } from "@/types/vehicles";
 import { type Context, runInTransaction, type TransactionContext } from "../core/context";
@@ -68,7 +69,7 @@ export async function commitVehicle(
   const isPartnerVerified = partner?.verification === "verified";
   const result = reconcileVehicle(
     { ...edited, vehicle: { ...edited.vehicle, isPartnerVerified } },
-    dayInIndia(now),
+    getReconcileDay(stored.versions, dayInIndia(now)),
   );
 
   const [changedVersionCount] = await Promise.all([
