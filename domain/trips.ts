@@ -60,7 +60,9 @@ export function hasSameFigures(booking: Booking, action: TripAction): boolean {
   if (action.type === "start") return action.odoStart === booking.firstOdoStart;
   if (action.type === "payment") return action.method === booking.paymentMethod;
   const fields = ["odoStart", "odoEnd", "tolls", "interstateTax"] as const;
-  return fields.every((field) => action[field] === booking[field]);
+  const hasSameMinutes =
+    action.correctedMinutes === null || action.correctedMinutes === booking.billedMinutes;
+  return hasSameMinutes && fields.every((field) => action[field] === booking[field]);
 }
 
 function endTrip(booking: Booking, action: Extract<TripAction, { type: "end" }>): Booking {

@@ -2,7 +2,12 @@ import * as v from "valibot";
 import { AppError } from "@/domain/app-error";
 import { getDriverKey } from "@/domain/drivers";
 import { tripActionSchema } from "@/domain/schemas/trip";
-import { applyTripAction, hasSameFigures, isStepRecorded } from "@/domain/trips";
+import {
+  applyTripAction,
+  getEarliestStartTime,
+  hasSameFigures,
+  isStepRecorded,
+} from "@/domain/trips";
 import type { Account } from "@/types/accounts";
 import type { Booking, TripAction, TripConflict } from "@/types/bookings";
 import { defineCallable } from "../core/callable";
@@ -39,6 +44,7 @@ async function canRecord(
   const isInFleet = caller.role === "driver" && caller.partnerId === booking.partnerId;
   if (action.type !== "start") return isInFleet && booking.driverId === caller.id;
   if (isInFleet) return true;
+  if (action.tappedAt < getEarliestStartTime(booking)) return false;
   const driver = await transaction.get(
     "drivers",
     getDriverKey({ partnerId: booking.partnerId, id: caller.id }),
