@@ -7,9 +7,9 @@ import { reconcileVehicle, type VehicleAggregate } from "@/domain/reconcile/vehi
 import type { Urgency, Vehicle } from "@/types/vehicles";
 import { type Context, runInTransaction, type TransactionContext } from "../core/context";
 import type { Transaction } from "../core/database";
-import { selectMatching } from "../core/queries";
 import { createFileUsage, type FileUsage, updateFileUsage } from "../files/file-usage";
 import { sendNotification } from "../notifications/send-notification";
+import { recategorizeOffers } from "../offers/recategorize-offers";
 import { readVersions, writeVersions } from "./version-store";
 
 /** Resolves to null if the vehicle does not exist or belongs to another partner. */
@@ -48,15 +48,6 @@ export function moveVehicleCount(
   });
 }
 
-async function updateOfferCategories(
-  transaction: Transaction,
-  { id, category }: Vehicle,
-): Promise<void> {
-  for (const offer of await transaction.query(selectMatching("serviceOffers", { vehicleId: id }))) {
-    transaction.set("serviceOffers", offer.id, { ...offer, category });
-  }
-}
-
 /** Reconciles `edited` and writes what differs from `stored`. Every change to a vehicle ends here. */
 export async function commitVehicle(
   context: TransactionContext,
@@ -83,7 +74,7 @@ export async function commitVehicle(
     }),
   ]);
   if (result.vehicle.category !== stored.vehicle.category)
-    await updateOfferCategories(transaction, result.vehicle);
+    await recategorizeOffers(transaction, result.vehicle);
   if (changedVersionCount > 0 || !isDeepStrictEqual(result.vehicle, stored.vehicle))
     transaction.set("vehicles", id, result.vehicle);
 
