@@ -52,7 +52,7 @@ export function createFunctions(
     ),
     onTicketCreated: onDocumentCreated(
       { document: "supportTickets/{id}", retry: true },
-      ({ params }) => registerTicket(createContext(), params.id),
+      ({ params, time }) => registerTicket(createContext(), params.id, Date.parse(time)),
     ),
     onPartnerUpdated: onDocumentUpdated(
       { document: "partners/{id}", retry: true },

@@ -10,6 +10,8 @@ import { logFailure } from "./log";
 
 const JOB_CONCURRENCY = 8;
 
+const recordKeySchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-][\w-]*$/));
+
 export const cursorSchema = v.optional(v.pipe(v.string(), v.maxLength(1000)));
 export const pageInputSchema = v.strictObject({ cursor: cursorSchema });
 
@@ -20,7 +22,7 @@ function decodeCursor(cursor: string, spec: QuerySpec): Cursor {
       v.parseJson(),
       v.array(v.union([v.string(), v.number(), v.boolean()])),
       v.length(spec.orderBy.length + 1),
-      v.check((values) => v.is(v.pipe(v.string(), v.regex(/^[\w.-]+$/)), values.at(-1))),
+      v.check((values) => v.is(recordKeySchema, values.at(-1))),
     ),
   });
   return parseInput(schema, { cursor: Buffer.from(cursor, "base64url").toString() }).cursor;
@@ -66,4 +68,14 @@ export async function processRecords<Name extends Collection>(
     if (!page.nextCursor) return { failureCount };
     page = await database.queryPage(spec, page.nextCursor);
   }
+}
+
+/** `processRecords` for a caller that is retried as a whole: it rejects if any record failed. */
+export async function processAllRecords<Name extends Collection>(
+  context: Context,
+  spec: QuerySpec<Name>,
+  handle: (record: Collections[Name]) => Promise<unknown>,
+): Promise<void> {
+  const { failureCount } = await processRecords(context, spec, handle);
+  if (failureCount > 0) throw new Error(`${failureCount} records of ${spec.collection} failed`);
 }
