@@ -1,28 +1,41 @@
+import { FirebaseAuthError } from "firebase-admin/auth";
 import { anonymizeBooking } from "@/domain/bookings";
-import type { Collection, Collections } from "../core/collections";
+import type { Collection, Collections, PlateClaim } from "../core/collections";
 import { type Context, runInTransaction, type TransactionContext } from "../core/context";
-import { processRecords } from "../core/paging";
+import { processAllRecords, processRecords } from "../core/paging";
 import { selectMatching } from "../core/queries";
-import { eraseDriver } from "../drivers/deactivate-driver";
+import { eraseDriver, sendDriverNotification } from "../drivers/deactivate-driver";
 import { scheduleErasure } from "../files/erase-files";
 import { readVehicleAggregate } from "../reconcile/vehicle-store";
 import { eraseVehicle } from "../vehicles/delete-vehicle";
+
+async function deleteReservation(
+  { transaction }: TransactionContext,
+  { id, partnerId }: PlateClaim,
+): Promise<void> {
+  // Another partner may have claimed the plate since the query ran.
+  if ((await transaction.get("plates", id))?.partnerId === partnerId)
+    transaction.delete("plates", id);
+}
+
+async function deleteAuthUser({ auth }: Context, uid: string): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if (!(error instanceof FirebaseAuthError && error.code === "auth/user-not-found")) throw error;
+  }
+}
 
 /** Erases what a deleted account stored. Every step can be repeated after an interruption. */
 export async function eraseAccount(context: Context, accountId: string): Promise<void> {
   async function eraseMatching<Name extends Collection>(
     collection: Name,
     field: string,
-    erase: (context: TransactionContext, record: Collections[Name]) => Promise<void> | void,
+    erase: (context: TransactionContext, record: Collections[Name]) => unknown,
   ): Promise<void> {
-    const { failureCount } = await processRecords(
-      context,
-      selectMatching(collection, { [field]: accountId }),
-      (record) =>
-        runInTransaction(context, async (transactionContext) => erase(transactionContext, record)),
+    await processAllRecords(context, selectMatching(collection, { [field]: accountId }), (record) =>
+      runInTransaction(context, async (transactionContext) => erase(transactionContext, record)),
     );
-    if (failureCount > 0)
-      throw new Error(`${failureCount} records of ${collection} were not erased`);
   }
 
   await eraseMatching("bookings", "partnerId", ({ transaction }, booking) =>
@@ -34,8 +47,12 @@ export async function eraseAccount(context: Context, accountId: string): Promise
     const aggregate = await readVehicleAggregate(transactionContext.transaction, accountId, id);
     if (aggregate) await eraseVehicle(transactionContext, aggregate);
   });
+  await eraseMatching("plates", "partnerId", deleteReservation);
   await eraseMatching("drivers", "partnerId", eraseDriver);
-  await eraseMatching("drivers", "id", eraseDriver);
+  await eraseMatching("drivers", "id", async (transactionContext, driver) => {
+    const wasActive = await eraseDriver(transactionContext, driver);
+    if (wasActive) sendDriverNotification(transactionContext, driver, "driver_left");
+  });
   await eraseMatching("bookings", "driverId", ({ transaction }, { id }) =>
     transaction.merge("bookings", id, { driverId: null, driverName: null }),
   );
@@ -55,9 +72,7 @@ export async function eraseAccount(context: Context, accountId: string): Promise
     transaction.delete("notifications", id),
   );
 
-  // Unlike `deleteUser`, `deleteUsers` accepts a uid that is already deleted.
-  const { errors } = await context.auth.deleteUsers([accountId]);
-  if (errors[0]) throw errors[0].error;
+  await deleteAuthUser(context, accountId);
   await context.database.delete("accountDeletions", accountId);
 }
 

@@ -34,6 +34,7 @@ export interface StoredFile {
 
 /** `plates/{plateKey}` */
 export interface PlateClaim {
+  id: string;
   partnerId: string;
   /** Null while staff have reserved the plate for `partnerId`. */
   vehicleId: string | null;

@@ -91,7 +91,9 @@ export function sendDriverNotification(
   );
 }
 
-export async function eraseDriver(context: TransactionContext, driver: Driver): Promise<void> {
-  await deactivateDriver(context, driver);
+/** `deactivateDriver`, which also deletes the record. Resolves to true if the driver was active. */
+export async function eraseDriver(context: TransactionContext, driver: Driver): Promise<boolean> {
+  const activeDriver = await deactivateDriver(context, driver);
   context.transaction.delete("drivers", getDriverKey(driver));
+  return activeDriver !== null;
 }

@@ -78,6 +78,6 @@ export async function updatePlateClaim(
   }
 
   if (stored.holdsPlate) transaction.delete("plates", stored.regNumber);
-  transaction.set("plates", plate, { partnerId, vehicleId: id, claimedAt: now });
+  transaction.set("plates", plate, { id: plate, partnerId, vehicleId: id, claimedAt: now });
   return true;
 }

@@ -24,7 +24,7 @@ export const releasePlate = defineCallable<"releasePlate">({
       }
 
       requireRecord(await transaction.get("partners", partnerId), "reserveForPartnerId");
-      transaction.set("plates", plate, { partnerId, vehicleId: null, claimedAt: now });
+      transaction.set("plates", plate, { id: plate, partnerId, vehicleId: null, claimedAt: now });
       sendNotification(
         context,
         { partnerId },

@@ -59,6 +59,15 @@ async function assertBelowVehicleLimit(
   }
 }
 
+/** A vehicle created after its account was deleted would hold its plate with no owner to free it. */
+async function assertStillPartner(
+  { transaction }: TransactionContext,
+  accountId: string,
+): Promise<void> {
+  if ((await transaction.get("accounts", accountId))?.role !== "partner")
+    throw new AppError("forbidden", "the caller's role is no longer partner");
+}
+
 async function readOrCreateAggregate(
   context: TransactionContext,
   caller: Account,
@@ -73,7 +82,10 @@ async function readOrCreateAggregate(
   }
   if (input.baseRevision > 0)
     throw new AppError("vehicle_deleted", "vehicleId matches no record", { revision: 0 });
-  await assertBelowVehicleLimit(context, caller.id);
+  await Promise.all([
+    assertStillPartner(context, caller.id),
+    assertBelowVehicleLimit(context, caller.id),
+  ]);
   return { vehicle: createVehicle(input.vehicleId, caller.id, input.details, now), versions: [] };
 }
 
