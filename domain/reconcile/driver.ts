@@ -16,7 +16,7 @@ export interface DriverAggregate {
 /** Aadhaar pages are kept only while their version waits for a decision. */
 function removeAadhaarPages(version: DocumentVersion): DocumentVersion {
   const isErasable = version.kind === "aadhaar" && !isUndecided(version.status);
-  return isErasable ? { ...version, pageKeys: [], fileKey: null } : version;
+  return isErasable ? { ...version, pageKeys: [], fileKey: null, rejectPageIndex: null } : version;
 }
 
 /** Derives statuses and notifications from the documents and the day. It is idempotent. */

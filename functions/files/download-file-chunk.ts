@@ -12,10 +12,11 @@ export const downloadFileChunk = defineCallable<"downloadFileChunk">({
       database.get("files", fileKey),
       database.get("fileChunks", getChunkKey(fileKey, chunkIndex)),
     ]);
+    const readableFile = storedFile?.isErasing ? null : storedFile;
     const file =
       caller.role === "staff"
-        ? requireRecord(storedFile, "fileKey")
-        : requireOwnRecord(storedFile, caller, "fileKey");
+        ? requireRecord(readableFile, "fileKey")
+        : requireOwnRecord(readableFile, caller, "fileKey");
     return {
       base64: requireRecord(chunk, "chunkIndex").bytes.toString("base64"),
       chunkCount: listChunkIndexes(file.byteCount).length,

@@ -34,7 +34,7 @@ export async function updateFileUsage(
 ): Promise<void> {
   const { transaction, now } = context;
   const { partnerId, recordPath, before, after } = change;
-  const addedKeys = [...after.keys()].filter((key) => !before.has(key));
+  const addedKeys = [...after.keys()].filter((key) => before.get(key) !== after.get(key));
   const removedKeys = [...before.keys()].filter((key) => !after.has(key));
   const [addedFiles, removedFiles] = await Promise.all([
     transaction.getAll("files", addedKeys),
