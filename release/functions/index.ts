@@ -3,6 +3,7 @@ import { defineSecret } from "firebase-functions/params";
 import { createFunctions } from "@/functions/create-functions";
 import { createFirebasePorts } from "./firebase-ports";
 import { createSmsGateway } from "./sms-gateway";
+import { parseSmsSettings } from "./sms-settings";
 
 const MIN_OTP_SECRET_LENGTH = 32;
 
@@ -19,7 +20,7 @@ function getOtpSecret(): string {
 module.exports = createFunctions(
   {
     ...createFirebasePorts(initializeApp()),
-    sms: createSmsGateway(() => smsGateway.value()),
+    sms: createSmsGateway(() => parseSmsSettings(smsGateway.value())),
     getOtpSecret,
   },
   { secrets: [otpSecret, smsGateway], memory: "512MiB" },

@@ -1,42 +1,44 @@
-import axios from "axios";
+import axios, { isCancel } from "axios";
 import { SECOND_MS } from "@/constants/time";
 import type { SmsService } from "@/types/sms";
-import { parseSmsSettings, renderSms } from "./sms-settings";
+import { fillBody, renderSms, type SmsSettings } from "./sms-settings";
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 const CONTENT_TYPES = { json: "application/json", form: "application/x-www-form-urlencoded" };
 
-/** Replaces each `{name}` in the strings of `body` in one pass, so a value is never read as a placeholder. */
-function fillBody(body: object, values: Record<string, string>): object {
-  return JSON.parse(JSON.stringify(body), (_, value: unknown) =>
-    typeof value === "string"
-      ? value.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder)
-      : value,
-  );
+/** Resolves to the response's text. */
+async function postBody(
+  { url, headers, encoding }: SmsSettings,
+  body: object,
+  timeoutMs: number,
+): Promise<string> {
+  try {
+    const response = await axios.post<string>(url, body, {
+      headers: { ...headers, "Content-Type": CONTENT_TYPES[encoding] },
+      responseType: "text",
+      maxRedirects: 0,
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    return response.data;
+  } catch (error) {
+    if (isCancel(error)) throw new Error(`the SMS gateway did not respond within ${timeoutMs} ms`);
+    throw error;
+  }
 }
 
-/** `getSettingsJson` is called for each message, because a secret is readable only at run time. */
+/** `getSettings` is called for each message, because a secret is readable only at run time. */
 export function createSmsGateway(
-  getSettingsJson: () => string,
+  getSettings: () => SmsSettings,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): SmsService {
   return {
     async send(phone, message) {
-      const { url, headers, encoding, body, successText, templates } =
-        parseSmsSettings(getSettingsJson());
-      const { id: templateId, text } = renderSms(templates, message);
+      const settings = getSettings();
+      const { id: templateId, text } = renderSms(settings.templates, message);
       const isUnicode = /^[ -~\n]*$/.test(text) ? "0" : "1";
-      const response = await axios.post<string>(
-        url,
-        fillBody(body, { phone, text, templateId, isUnicode }),
-        {
-          headers: { ...headers, "Content-Type": CONTENT_TYPES[encoding] },
-          responseType: "text",
-          maxRedirects: 0,
-          signal: AbortSignal.timeout(timeoutMs),
-        },
-      );
-      if (!response.data.includes(successText))
+      const body = fillBody(settings.body, { phone, text, templateId, isUnicode });
+      const responseText = await postBody(settings, body, timeoutMs);
+      if (!responseText.includes(settings.successText))
         throw new Error("the SMS gateway's response does not contain successText");
     },
   };
