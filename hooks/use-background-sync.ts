@@ -1,11 +1,7 @@
-import { router, usePathname } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { ignoreError } from "@/services/ignore-error";
-import { resumeCapture } from "@/services/media/capture";
-import type { Role } from "@/types/accounts";
-import { getDraftPath } from "./routes";
 import { useToday } from "./use-clock";
 import { useLanguage } from "./use-language";
 import { useIsOffline } from "./use-live-list";
@@ -34,30 +30,4 @@ export function useLanguageSync(): void {
   useEffect(() => {
     if (!isOffline) syncLanguage();
   }, [language, isOffline]);
-}
-
-/** If Android killed the app behind the camera, returns to the form and adds the photo. */
-export function useCaptureRecovery(): void {
-  const session = useSession();
-  const pathname = usePathname();
-  const recoverCapture = useEffectEvent(() => {
-    const draft = Object.values(session.drafts.store.getState().drafts).find(
-      ({ pendingCapture }) => pendingCapture,
-    );
-    if (!draft?.pendingCapture) return;
-    void resumeCapture(session, draft, draft.pendingCapture);
-    const draftPath = getDraftPath(draft);
-    if (draftPath.split("?")[0] !== pathname) router.push(draftPath);
-  });
-  useEffect(() => recoverCapture(), []);
-}
-
-/** Leads a new partner from Profile setup to their documents. `role` is undefined while loading. */
-export function useOnboardingRedirect(role: Role | null | undefined): void {
-  const previousRole = useRef(role);
-  useEffect(() => {
-    if (role === undefined) return;
-    if (previousRole.current === null && role === "partner") router.push("/documents");
-    previousRole.current = role;
-  }, [role]);
 }

@@ -2,9 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
-import { getLastTripDay } from "@/domain/bookings";
 import { listExpirableDocuments } from "@/domain/owned-documents";
-import { hasOwnExpiry } from "@/domain/reconcile/documents";
+import { isTripUncovered } from "@/domain/trip-coverage";
 import { listStartBlockers } from "@/domain/trips";
 import type { Booking, StartBlocker, TripAction } from "@/types/bookings";
 import type { EpochMs } from "@/types/common";
@@ -63,8 +62,8 @@ export function useStartBlocker(booking: Booking): StartBlocker | null {
   return useClock((now) => listStartBlockers(booking, { vehicle, driver }, now)[0] ?? null);
 }
 
-/** Lists the documents whose coverage ends before the trip's last day. */
-export function useDocumentsLapsingBefore(booking: Booking): OwnedDocument[] {
+/** Lists the documents that do not cover the whole trip. */
+export function useUncoveredDocuments(booking: Booking): OwnedDocument[] {
   const { partner } = useAccount();
   const driverId = partner?.type === "solo" ? partner.id : booking.driverId;
   const vehicle = useVehicle(partner ? booking.vehicleId : null).record;
@@ -73,5 +72,5 @@ export function useDocumentsLapsingBefore(booking: Booking): OwnedDocument[] {
     vehicle ? [vehicle] : [],
     driver ? [driver] : [],
     useToday(),
-  ).filter(({ state }) => hasOwnExpiry(state) && state.lastDay < getLastTripDay(booking));
+  ).filter(({ state }) => isTripUncovered(state, booking));
 }

@@ -1,8 +1,7 @@
 import { useAccount } from "@/context/account-context";
 import { getBookingPhase } from "@/domain/bookings";
-import { getTimeInIndia } from "@/domain/calendar";
 import { isVehicleKind } from "@/domain/document-kinds";
-import { hasOwnExpiry } from "@/domain/reconcile/documents";
+import { getLapseTime, isTripUncovered } from "@/domain/trip-coverage";
 import { applyTripAction } from "@/domain/trips";
 import { MINUTE_MS } from "@/constants/time";
 import {
@@ -76,15 +75,13 @@ export function useQueuedTripActions(bookingId: string): QueueItem[] {
   return useQueuedTasks("recordTripAction").filter(({ task }) => task.booking.id === bookingId);
 }
 
-/** Lists the upcoming bookings that run past the last day of an expiring or expired document. */
+/** Lists the upcoming bookings that an expiring or lapsed document does not cover. */
 export function useBookingsAtRisk({ ownerId, state }: OwnedDocument): Booking[] {
   const { partnerId } = useBookingScope();
   const owner = isVehicleKind(state.kind) ? { vehicleId: ownerId } : { driverId: ownerId };
-  const lapseTime =
-    hasOwnExpiry(state) && state.status !== "valid" ? getTimeInIndia(state.lastDay, 24) : null;
+  const lapseTime = state.status === "valid" ? null : getLapseTime(state);
   const { items } = useLiveList(
     lapseTime === null ? null : selectBookingsEndingAfter(partnerId, owner, lapseTime),
   );
-  const resumeTime = state.resumesOn ? getTimeInIndia(state.resumesOn, 0) : Infinity;
-  return items.filter(({ startAt }) => startAt < resumeTime);
+  return items.filter((booking) => isTripUncovered(state, booking));
 }

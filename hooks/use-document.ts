@@ -18,7 +18,7 @@ import type { DocumentValues, Draft } from "@/types/drafts";
 import type { QueueItem } from "@/types/queue";
 import { type Action, useAction } from "./use-action";
 import { useToday } from "./use-clock";
-import { useDraftForm } from "./use-draft";
+import { useDraftForm, useDrafts } from "./use-draft";
 import { useDriver } from "./use-drivers";
 import { type ListResult, type RecordResult, useLiveList } from "./use-live-list";
 import { goBack } from "./use-navigation";
@@ -60,6 +60,14 @@ export function useVersions(ownerId: string, kind: DocumentKind): ListResult<Doc
 export function useQueuedVersions(ownerId: string, kind: DocumentKind): QueueItem[] {
   return useQueuedTasks("submitDocument").filter(
     ({ task: { input } }) => input.ownerId === ownerId && input.document.kind === kind,
+  );
+}
+
+/** True if a new version of the document has been begun and not sent. */
+export function useHasDocumentDraft(ownerId: string, kind: DocumentKind): boolean {
+  return useDrafts().some(
+    ({ subject }) =>
+      subject.type === "document" && subject.ownerId === ownerId && subject.kind === kind,
   );
 }
 

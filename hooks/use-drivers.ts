@@ -29,7 +29,7 @@ export function useNewDriver(draftId: string | undefined): NewDriver {
   const session = useSession();
   const draft = useDraft(
     (drafts) =>
-      drafts.find(({ id, subject }) => subject.type === "driver" && id === (draftId ?? id)) ??
+      drafts.find(({ id, subject }) => (draftId ? id === draftId : subject.type === "driver")) ??
       createDraft(randomUUID(), { type: "driver" }),
   );
   const submit: NewDriver["submit"] = useAction(async (driver, licence) => {

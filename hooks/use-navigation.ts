@@ -22,6 +22,14 @@ export function useBackHandler(onBack: (() => void) | null): void {
   }, [onBack, isFocused]);
 }
 
+/** Wraps navigation that follows a slow call, so that it is skipped if the user has left the screen. */
+export function useFocusedCallback(navigate: () => void): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigate();
+  };
+}
+
 export interface LeaveGuard {
   isConfirming: boolean;
   confirmLeave(): void;
@@ -34,6 +42,7 @@ export interface LeaveGuard {
 export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const closeScreen = useFocusedCallback(goBack);
   const isSavedRef = useRef(false);
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isSavedRef.current) navigation.dispatch(data.action);
@@ -48,7 +57,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
     cancelLeave: () => setBlockedAction(null),
     leaveSaved() {
       isSavedRef.current = true;
-      goBack();
+      closeScreen();
     },
   };
 }

@@ -74,7 +74,7 @@ export function useQueueItemActions(item: QueueItem): QueueItemActions {
   const session = useSession();
   const draft = "draft" in item.task && item.status !== "attempted" ? item.task.draft : null;
   const edit = useAction(
-    async () => draft && router.push(getDraftPath(await restoreDraft(session, item, draft))),
+    async () => draft && router.navigate(getDraftPath(await restoreDraft(session, item, draft))),
   );
   return {
     edit: draft && edit,

@@ -8,6 +8,7 @@ import type { SupportTicket } from "@/types/support";
 import { type Action, useAction } from "./use-action";
 import { useDraft } from "./use-draft";
 import { type ListResult, useLiveList } from "./use-live-list";
+import { useFocusedCallback } from "./use-navigation";
 
 export function useTickets(): ListResult<SupportTicket> {
   return useLiveList(selectTickets(useSession().accountId));
@@ -26,6 +27,7 @@ export function useNewTicket(disputedPlate: string | null): NewTicket {
         ({ subject }) => subject.type === "ticket" && subject.disputedPlate === disputedPlate,
       ) ?? createDraft(randomUUID(), { type: "ticket", disputedPlate }),
   );
+  const openTickets = useFocusedCallback(() => router.dismissTo("/support"));
   const submit: NewTicket["submit"] = useAction(async (fields) => {
     const [photoKey = null] = getFileKeys(draft, "ticket");
     // The rules require a complete photo. Only what the queue has not yet sent is sent here.
@@ -41,7 +43,7 @@ export function useNewTicket(disputedPlate: string | null): NewTicket {
       createdAt: session.clock.getNow(),
     });
     await session.drafts.remove(draft.id);
-    router.dismissTo("/support");
+    openTickets();
   });
   return { draft, submit };
 }

@@ -1,38 +1,43 @@
-import { useSession } from "@/context/session-context";
-import { compareUrgency } from "@/domain/document-state";
-import { listExpirableDocuments } from "@/domain/owned-documents";
+import { usePartner } from "@/context/account-context";
+import { listUrgentDocuments } from "@/domain/owned-documents";
 import { selectNextExpiringDrivers, selectNextExpiringVehicles } from "@/services/live/queries";
 import type { OwnedDocument } from "@/types/documents";
 import { useToday } from "./use-clock";
+import { useDrivers } from "./use-drivers";
 import { type RecordResult, useLiveList } from "./use-live-list";
 import { useVehicles } from "./use-vehicles";
 
-/** A renewal in review is included, because bookings stop unless it is approved in time. */
-function isUrgent({ state }: OwnedDocument): boolean {
-  return (
-    state.action !== null || (state.renewalStatus === "under_review" && state.status !== "valid")
-  );
+interface UrgentDocuments {
+  documents: OwnedDocument[];
+  hasVehicles: boolean;
+  /** True only if every list has loaded and nothing needs the owner. */
+  isAllClear: boolean;
+}
+
+function removeDuplicates<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 /** Lists the documents that need attention, among the most urgent vehicles and drivers. */
-export function useUrgentDocuments(): RecordResult<{
-  documents: OwnedDocument[];
-  hasVehicles: boolean;
-}> {
-  const { accountId } = useSession();
+export function useUrgentDocuments(): RecordResult<UrgentDocuments> {
+  const partner = usePartner();
   const urgentVehicles = useVehicles();
-  const expiringVehicles = useLiveList(selectNextExpiringVehicles(accountId));
-  const drivers = useLiveList(selectNextExpiringDrivers(accountId));
-  const vehiclesById = new Map(
-    [...expiringVehicles.items, ...urgentVehicles.items].map((vehicle) => [vehicle.id, vehicle]),
+  const vehicleLists = [useLiveList(selectNextExpiringVehicles(partner.id)), urgentVehicles];
+  const driverLists = [useLiveList(selectNextExpiringDrivers(partner.id)), useDrivers()];
+  const vehicles = removeDuplicates(vehicleLists.flatMap(({ items }) => items));
+  const isVerified = partner.verification === "verified";
+  // Until the partner is verified, the verification card covers the owner's licence.
+  const drivers = removeDuplicates(driverLists.flatMap(({ items }) => items)).filter(
+    ({ isOwner }) => isVerified || !isOwner,
   );
-  const documents = listExpirableDocuments([...vehiclesById.values()], drivers.items, useToday())
-    .filter(isUrgent)
-    .sort((left, right) => compareUrgency(left.state, right.state));
+  const documents = listUrgentDocuments(vehicles, drivers, useToday());
+
   const { status, retry } = urgentVehicles;
+  const isLoaded = [...vehicleLists, ...driverLists].every((list) => list.status === "ready");
+  const isAllClear = isLoaded && isVerified && documents.length === 0;
   return {
     status,
     retry,
-    record: status === "ready" ? { documents, hasVehicles: vehiclesById.size > 0 } : null,
+    record: status === "ready" ? { documents, hasVehicles: vehicles.length > 0, isAllClear } : null,
   };
 }

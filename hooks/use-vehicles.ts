@@ -83,7 +83,10 @@ export function useFleetBoard(): FleetBoard {
 
 export function useDeleteVehicle(vehicleId: string): Action {
   const session = useSession();
-  const drafts = useDrafts().filter(({ id }) => id.startsWith(vehicleId));
+  const drafts = useDrafts().filter(
+    ({ id, subject }) =>
+      id === vehicleId || (subject.type === "document" && subject.ownerId === vehicleId),
+  );
   const items = useQueueItems().filter(({ task }) => getOrderKey(task) === vehicleId);
   return useAction(async () => {
     await session.callFunction("deleteVehicle", { vehicleId });

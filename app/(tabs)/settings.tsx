@@ -27,7 +27,7 @@ export default function SettingsRoute(): ReactNode {
       <Button
         label={t("deletion.title")}
         variant="danger"
-        onPress={() => router.push("/settings/delete-account")}
+        onPress={() => router.navigate("/settings/delete-account")}
       />
     </Screen>
   );

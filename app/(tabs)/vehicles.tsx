@@ -2,18 +2,19 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListScreen } from "@/components/layout/list-screen";
+import { DraftCard } from "@/components/sync/draft-card";
 import { QueueItemCards } from "@/components/sync/queue-item-card";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Row } from "@/components/ui/stack";
-import { VehicleCard, VehicleDraftCard } from "@/components/vehicles/vehicle-card";
+import { VehicleCard } from "@/components/vehicles/vehicle-card";
 import { createNewVehiclePath } from "@/hooks/routes";
 import { useDrafts } from "@/hooks/use-draft";
 import { useQueuedTasks } from "@/hooks/use-queue";
 import { useVehicles } from "@/hooks/use-vehicles";
 
 function openNewVehicle(): void {
-  router.push(createNewVehiclePath());
+  router.navigate(createNewVehiclePath());
 }
 
 export default function VehiclesRoute(): ReactNode {
@@ -42,14 +43,14 @@ export default function VehiclesRoute(): ReactNode {
             grows
             label={t("board.title")}
             variant="secondary"
-            onPress={() => router.push("/vehicles/board")}
+            onPress={() => router.navigate("/vehicles/board")}
           />
           <Button grows label={t("vehicles.add")} icon="add" onPress={openNewVehicle} />
         </Row>
       )}
       <QueueItemCards items={queuedSaves} />
       {drafts.map((draft) => (
-        <VehicleDraftCard key={draft.id} draft={draft} />
+        <DraftCard key={draft.id} draft={draft} />
       ))}
     </ListScreen>
   );

@@ -19,7 +19,11 @@ export default function DriversRoute(): ReactNode {
       renderItem={(driver) => <DriverCard key={driver.id} driver={driver} />}
       emptyState={null}
       footer={
-        <Button label={t("drivers.add")} icon="add" onPress={() => router.push("/drivers/new")} />
+        <Button
+          label={t("drivers.add")}
+          icon="add"
+          onPress={() => router.navigate("/drivers/new")}
+        />
       }
     >
       <QueueItemCards items={queuedDrivers} />

@@ -25,7 +25,7 @@ export default function SupportRoute(): ReactNode {
         <Button
           label={t("support.newTicket")}
           icon="add"
-          onPress={() => router.push("/support/new")}
+          onPress={() => router.navigate("/support/new")}
         />
       }
     >

@@ -45,6 +45,7 @@ export function CodeStep(props: Props): ReactNode {
       onBack={changePhone}
       footer={
         <SubmitButton
+          pointsToErrors={false}
           form={form}
           label={t("signIn.verify")}
           onSubmit={({ code }) => verify.run(code)}

@@ -20,6 +20,7 @@ export function PhoneStep({ form, requestCode }: Props): ReactNode {
   const { t } = useTranslation();
   const submitButton = (
     <SubmitButton
+      pointsToErrors={false}
       form={form}
       label={t("signIn.sendCode")}
       onSubmit={({ phone }) => requestCode.run(phone)}

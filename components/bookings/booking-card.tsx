@@ -6,7 +6,7 @@ import { BookingChips, BookingSummary } from "./booking-summary";
 
 export function BookingCard({ booking }: { booking: Booking }): ReactNode {
   return (
-    <Card testID="booking-card" onPress={() => router.push(`/bookings/${booking.id}`)}>
+    <Card testID="booking-card" onPress={() => router.navigate(`/bookings/${booking.id}`)}>
       <BookingSummary booking={booking} />
       <BookingChips booking={booking} />
     </Card>

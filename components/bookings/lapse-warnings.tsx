@@ -5,21 +5,29 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Caption } from "@/components/ui/text";
 import { getDocumentFormPath } from "@/hooks/routes";
-import { useDocumentsLapsingBefore } from "@/hooks/use-booking-actions";
+import { useUncoveredDocuments } from "@/hooks/use-booking-actions";
 import type { Booking } from "@/types/bookings";
 
 export function LapseWarnings({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
-  return useDocumentsLapsingBefore(booking).map(
+  return useUncoveredDocuments(booking).map(
     ({ ownerId, state: { kind, lastDay, renewalStatus } }) => (
-      <Notice key={kind} tone="warning" text={t("booking.lapseWarning", { kind, date: lastDay })}>
+      <Notice
+        key={kind}
+        tone="warning"
+        text={
+          lastDay
+            ? t("booking.lapseWarning", { kind, date: lastDay })
+            : t("booking.invalidWarning", { kind })
+        }
+      >
         {renewalStatus === "under_review" ? (
           <Caption>{t("document.renewalInReview")}</Caption>
         ) : (
           <Button
             label={t("document.actions.renew", { kind })}
             variant="secondary"
-            onPress={() => router.push(getDocumentFormPath(ownerId, kind))}
+            onPress={() => router.navigate(getDocumentFormPath(ownerId, kind))}
           />
         )}
       </Notice>

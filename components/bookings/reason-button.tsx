@@ -45,6 +45,7 @@ export function ReasonButton({ functionName, bookingId, label }: Props): ReactNo
         />
         <TextField form={form} name="reason" label={t("booking.reason")} autoCorrect />
         <SubmitButton
+          pointsToErrors={false}
           form={form}
           label={label}
           error={action.error}

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/notice";
 import { getBookingStatus } from "@/domain/bookings";
 import { useClock } from "@/hooks/use-clock";
+import { useFocusedCallback } from "@/hooks/use-navigation";
 import type { Booking } from "@/types/bookings";
 import type { Coordinates } from "@/types/common";
 import { BookingChips, BookingSummary } from "./booking-summary";
@@ -20,6 +21,7 @@ export function RequestCard({
 }): ReactNode {
   const { t } = useTranslation();
   const isOpen = useClock((now) => getBookingStatus(booking, now) === "requested");
+  const openBooking = useFocusedCallback(() => router.navigate(`/bookings/${booking.id}`));
   const km = position && Math.ceil(measureMetres(position, booking.pickup) / 1000);
   return (
     <Card testID="request-card">
@@ -27,11 +29,7 @@ export function RequestCard({
       {km !== null && <Note tone="neutral" icon="navigate" text={t("requests.distance", { km })} />}
       {isOpen ? (
         // The key resets the typed reason and the error when the list recycles this row.
-        <RequestActions
-          key={booking.id}
-          booking={booking}
-          onAccepted={() => router.push(`/bookings/${booking.id}`)}
-        />
+        <RequestActions key={booking.id} booking={booking} onAccepted={openBooking} />
       ) : (
         <BookingChips booking={booking} />
       )}

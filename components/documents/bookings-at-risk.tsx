@@ -28,7 +28,7 @@ export function BookingsAtRisk({
             icon="calendar-outline"
             label={t("time.dateTime", { time: startAt })}
             hint={`${customerFirstName} · ${formatRupees(quotedFare)}`}
-            onPress={() => router.push(`/bookings/${id}`)}
+            onPress={() => router.navigate(`/bookings/${id}`)}
           />
         ))}
     </Notice>

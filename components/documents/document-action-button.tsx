@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { Note } from "@/components/ui/notice";
 import { Row } from "@/components/ui/stack";
 import { getDocumentFormPath } from "@/hooks/routes";
-import { useQueuedVersions } from "@/hooks/use-document";
+import { useHasDocumentDraft, useQueuedVersions } from "@/hooks/use-document";
 import type { DocumentState } from "@/types/documents";
 
 interface Props {
@@ -22,6 +23,7 @@ export function DocumentActionButton({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const isQueued = useQueuedVersions(ownerId, kind).some(({ status }) => status !== "refused");
+  const hasDraft = useHasDocumentDraft(ownerId, kind);
   if (isQueued) {
     return (
       <Row>
@@ -29,12 +31,15 @@ export function DocumentActionButton({
       </Row>
     );
   }
-  if (!action) return null;
+  if (!action && !hasDraft) return null;
   return (
-    <Button
-      label={t(`document.actions.${action}`, { kind })}
-      variant={variant}
-      onPress={() => router.push(getDocumentFormPath(ownerId, kind))}
-    />
+    <>
+      {hasDraft && <Note tone="warning" text={t("document.unsentDraft")} />}
+      <Button
+        label={action ? t(`document.actions.${action}`, { kind }) : t("common.continue")}
+        variant={variant}
+        onPress={() => router.navigate(getDocumentFormPath(ownerId, kind))}
+      />
+    </>
   );
 }

@@ -30,7 +30,7 @@ export function DocumentCard({
   const { t } = useTranslation();
   return (
     <Card testID={`document-${state.kind}`}>
-      <Touchable onPress={() => router.push(getDocumentPath(ownerId, state.kind))}>
+      <Touchable onPress={() => router.navigate(getDocumentPath(ownerId, state.kind))}>
         <Column gap="sm">
           {ownerLabel}
           <Row>

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { describeDayCount } from "@/components/forms/date-field";
+import { describeDayCount } from "@/components/ui/relative-day";
 import { Chip } from "@/components/ui/chip";
 import { Note } from "@/components/ui/notice";
 import { SegmentMeter } from "@/components/ui/progress";

@@ -37,7 +37,7 @@ export function DocumentTimeline({ document }: { document: OwnedDocument }): Rea
     <Button
       label={t(`document.actions.${state.action ?? getOptionalAction(state)}`, { kind })}
       variant={state.action ? "primary" : "secondary"}
-      onPress={() => router.push(getDocumentFormPath(ownerId, kind))}
+      onPress={() => router.navigate(getDocumentFormPath(ownerId, kind))}
     />
   );
   return (

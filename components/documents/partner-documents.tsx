@@ -47,7 +47,7 @@ export function PartnerDocuments({ owner }: { owner: Driver }): ReactNode {
         <Button
           label={t("verification.useOther", { kind: otherTaxKind })}
           variant="plain"
-          onPress={() => router.push(getDocumentFormPath(owner.id, otherTaxKind))}
+          onPress={() => router.navigate(getDocumentFormPath(owner.id, otherTaxKind))}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { DocumentFields } from "@/components/documents/document-fields";
-import { SubmitButton } from "@/components/forms/submit-button";
+import { InvalidFormNote, SubmitButton } from "@/components/forms/submit-button";
 import { TextField } from "@/components/forms/text-field";
 import { Screen } from "@/components/layout/screen";
 import { DiscardDraftButton } from "@/components/sync/discard-draft-button";
@@ -31,13 +31,17 @@ export function DriverEditor({ draftId }: { draftId: string | undefined }): Reac
     <Screen
       title={t("drivers.add")}
       footer={
-        <SubmitButton
-          form={driverForm}
-          label={t("drivers.save")}
-          onSubmit={submitWithLicence}
-          error={submit.error}
-          isBusy={isConverting}
-        />
+        <>
+          <InvalidFormNote form={licenceForm} />
+          <SubmitButton
+            pointsToErrors={false}
+            form={driverForm}
+            label={t("drivers.save")}
+            onSubmit={submitWithLicence}
+            error={submit.error}
+            isBusy={isConverting}
+          />
+        </>
       }
     >
       <TextField form={driverForm} name="name" label={t("drivers.name")} autoCapitalize="words" />

@@ -41,7 +41,7 @@ function ServiceCard({ vehicleId, type, offer, isVerified }: ServiceCardProps): 
       <Button
         label={t(offer ? "fares.edit" : "fares.set")}
         variant="secondary"
-        onPress={() => router.push(`/vehicles/${vehicleId}/fares/${type}`)}
+        onPress={() => router.navigate(`/vehicles/${vehicleId}/fares/${type}`)}
       />
     </Card>
   );

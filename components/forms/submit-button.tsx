@@ -13,6 +13,17 @@ interface Props<Values extends FieldValues, Output> {
   /** The error of the last submission. */
   error?: ErrorDetails | null;
   isBusy?: boolean;
+  /** False when the whole form is visible beside the button. */
+  pointsToErrors?: boolean;
+}
+
+/** Says that a field is invalid, because that field can be off screen. */
+export function InvalidFormNote<Values extends FieldValues, Output>({
+  form,
+}: Pick<Props<Values, Output>, "form">): ReactNode {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  return Object.keys(errors).length > 0 && <Note tone="danger" text={t("common.checkFields")} />;
 }
 
 export function SubmitButton<Values extends FieldValues, Output>({
@@ -21,15 +32,13 @@ export function SubmitButton<Values extends FieldValues, Output>({
   onSubmit,
   error = null,
   isBusy = false,
+  pointsToErrors = true,
 }: Props<Values, Output>): ReactNode {
-  const { t } = useTranslation();
-  const { errors, isSubmitting, defaultValues = {} } = useFormState({ control: form.control });
-  // In a longer form the invalid field can be off screen.
-  const mayHideError = Object.keys(errors).length > 0 && Object.keys(defaultValues).length > 2;
+  const { isSubmitting } = useFormState({ control: form.control });
   return (
     <>
       <ErrorNotice error={error} />
-      {mayHideError && <Note tone="danger" text={t("common.checkFields")} />}
+      {pointsToErrors && <InvalidFormNote form={form} />}
       <Button
         label={label}
         isBusy={isBusy || isSubmitting}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingsAtRisk } from "@/components/documents/bookings-at-risk";
 import { DocumentCard } from "@/components/documents/document-card";
@@ -11,18 +11,19 @@ import { Heading } from "@/components/ui/text";
 import { createNewVehiclePath } from "@/hooks/routes";
 import { useUrgentDocuments } from "@/hooks/use-urgent-documents";
 
-const MAX_VISIBLE_DOCUMENTS = 4;
+const DOCUMENTS_PER_PAGE = 4;
 
 export function HomeDocuments(): ReactNode {
   const { t } = useTranslation();
   const result = useUrgentDocuments();
+  const [visibleCount, setVisibleCount] = useState(DOCUMENTS_PER_PAGE);
   if (!result.record) return <LoadStatus state={result} />;
 
-  const { documents, hasVehicles } = result.record;
+  const { documents, hasVehicles, isAllClear } = result.record;
   return (
     <>
       {documents.length > 0 && <Heading>{t("home.papers")}</Heading>}
-      {documents.slice(0, MAX_VISIBLE_DOCUMENTS).map((document) => (
+      {documents.slice(0, visibleCount).map((document) => (
         <DocumentCard
           key={`${document.ownerId}/${document.state.kind}`}
           ownerId={document.ownerId}
@@ -32,20 +33,27 @@ export function HomeDocuments(): ReactNode {
           <BookingsAtRisk document={document} />
         </DocumentCard>
       ))}
-      {hasVehicles && documents.length === 0 && <Notice tone="good" text={t("home.nothingDue")} />}
+      {documents.length > visibleCount && (
+        <Button
+          label={t("common.showMore")}
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + DOCUMENTS_PER_PAGE)}
+        />
+      )}
+      {hasVehicles && isAllClear && <Notice tone="good" text={t("home.nothingDue")} />}
       {hasVehicles ? (
         <Button
-          label={t(documents.length > MAX_VISIBLE_DOCUMENTS ? "home.morePapers" : "board.title")}
+          label={t("board.title")}
           icon="grid-outline"
           variant="secondary"
-          onPress={() => router.push("/vehicles/board")}
+          onPress={() => router.navigate("/vehicles/board")}
         />
       ) : (
         <Button
           label={t("vehicles.add")}
           icon="add"
           variant="secondary"
-          onPress={() => router.push(createNewVehiclePath())}
+          onPress={() => router.navigate(createNewVehiclePath())}
         />
       )}
     </>

@@ -50,7 +50,7 @@ export function PartnerHome(): ReactNode {
       <IconButton
         label={t("support.title")}
         icon="headset-outline"
-        onPress={() => router.push("/support")}
+        onPress={() => router.navigate("/support")}
       />
       <NotificationsButton />
     </>
@@ -60,7 +60,7 @@ export function PartnerHome(): ReactNode {
       <Invitations />
       {unverifiedOwner && (
         <VerificationCard owner={unverifiedOwner}>
-          <Button label={t("verification.open")} onPress={() => router.push("/documents")} />
+          <Button label={t("verification.open")} onPress={() => router.navigate("/documents")} />
         </VerificationCard>
       )}
       <Row gap="md" align="stretch">

@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 import { SignOutButton } from "@/components/settings/sign-out-button";
 import { AccountContext } from "@/context/account-context";
 import { useIsSignedIn } from "@/context/session-context";
-import { useLiveAlerts, useScheduledAlerts } from "@/hooks/use-alerts";
-import {
-  useAccountSync,
-  useCaptureRecovery,
-  useLanguageSync,
-  useOnboardingRedirect,
-} from "@/hooks/use-background-sync";
+import { useLiveAlerts } from "@/hooks/use-live-alerts";
+import { useScheduledAlerts } from "@/hooks/use-scheduled-alerts";
+import { useAccountSync, useLanguageSync } from "@/hooks/use-background-sync";
+import { useCaptureRecovery } from "@/hooks/use-capture-recovery";
+import { useOnboardingRedirect } from "@/hooks/use-onboarding-redirect";
 import { useBookings } from "@/hooks/use-bookings";
 import { useSignedInAccount } from "@/hooks/use-signed-in-account";
 import { LoadStatus } from "./load-status";

@@ -14,7 +14,7 @@ export function NotificationsButton(): ReactNode {
       <IconButton
         label={t(hasUnread ? "notifications.titleUnread" : "notifications.title")}
         icon="notifications-outline"
-        onPress={() => router.push("/notifications")}
+        onPress={() => router.navigate("/notifications")}
       />
       {hasUnread && <View style={styles.dot} />}
     </View>

@@ -14,40 +14,40 @@ export function PartnerSettings(): ReactNode {
         icon="person-outline"
         label={t("profile.title")}
         hint={`${name} · ${city}`}
-        onPress={() => router.push("/settings/profile")}
+        onPress={() => router.navigate("/settings/profile")}
       />
       <Divider />
       <LinkRow
         icon="id-card-outline"
         label={t("verification.title")}
-        onPress={() => router.push("/documents")}
+        onPress={() => router.navigate("/documents")}
       />
       <Divider />
       <LinkRow
         icon="wallet-outline"
         label={t("settings.payout")}
         hint={upiId ?? t("settings.noUpi")}
-        onPress={() => router.push("/settings/payout")}
+        onPress={() => router.navigate("/settings/payout")}
       />
       <Divider />
       {type === "fleet" ? (
         <LinkRow
           icon="people-outline"
           label={t("drivers.title")}
-          onPress={() => router.push("/drivers")}
+          onPress={() => router.navigate("/drivers")}
         />
       ) : (
         <LinkRow
           icon="people-outline"
           label={t("settings.becomeFleet")}
-          onPress={() => router.push("/settings/fleet")}
+          onPress={() => router.navigate("/settings/fleet")}
         />
       )}
       <Divider />
       <LinkRow
         icon="headset-outline"
         label={t("support.title")}
-        onPress={() => router.push("/support")}
+        onPress={() => router.navigate("/support")}
       />
     </Card>
   );

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { CallSupportButton } from "@/components/support/call-support-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -13,13 +14,13 @@ import type { ErrorDetails } from "@/types/errors";
 import type { QueueItem } from "@/types/queue";
 import { TaskSummary } from "./task-summary";
 
-function PlateConflictButton({ error: { code, params } }: { error: ErrorDetails }): ReactNode {
+function RefusalAction({ error: { code, params } }: { error: ErrorDetails }): ReactNode {
   const { t } = useTranslation();
   if (code === "plate_already_listed") {
     return (
       <Button
         label={t("vehicle.openExisting")}
-        onPress={() => router.push(`/vehicles/${params.vehicleId}`)}
+        onPress={() => router.navigate(`/vehicles/${params.vehicleId}`)}
       />
     );
   }
@@ -27,17 +28,18 @@ function PlateConflictButton({ error: { code, params } }: { error: ErrorDetails 
     return (
       <Button
         label={t("vehicle.disputePlate")}
-        onPress={() => router.push(getTicketFormPath(String(params.plate)))}
+        onPress={() => router.navigate(getTicketFormPath(String(params.plate)))}
       />
     );
   }
-  return null;
+  return <CallSupportButton />;
 }
 
 /** Draws a record that is still in the queue, or one that the server refused, with its reason. */
 export function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
   const { edit, retry, discard } = useQueueItemActions(item);
+  const isTripAction = item.task.name === "recordTripAction";
   const isRefused = item.status === "refused";
   return (
     <Card testID="queue-item">
@@ -51,7 +53,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
       {item.error && !isRefused && <Note tone="warning" text={t("sync.willRetry")} />}
       {item.error && isRefused && (
         <ErrorNotice error={item.error}>
-          <PlateConflictButton error={item.error} />
+          <RefusalAction error={item.error} />
         </ErrorNotice>
       )}
       <ErrorNotice error={edit?.error ?? null} />
@@ -66,7 +68,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
       {isRefused && (
         <ConfirmButton
           label={t("common.discard")}
-          message={t("sync.discardText")}
+          message={t(isTripAction ? "sync.discardTripText" : "sync.discardText")}
           variant="plain"
           action={discard}
         />

@@ -51,6 +51,7 @@ export function StartTripButton({ booking }: Props): ReactNode {
           autoFocus
         />
         <SubmitButton
+          pointsToErrors={false}
           form={form}
           label={t("trip.steps.start")}
           error={record.error}
@@ -69,7 +70,7 @@ export function EndTripButton({ booking }: Props): ReactNode {
     <Button
       label={t("trip.steps.end")}
       icon="flag"
-      onPress={() => router.push(`/bookings/${booking.id}/end`)}
+      onPress={() => router.navigate(`/bookings/${booking.id}/end`)}
     />
   );
 }

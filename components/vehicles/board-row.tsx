@@ -23,7 +23,7 @@ function BoardCell({ vehicleId, state }: { vehicleId: string; state: DocumentSta
   const { color, background, icon } = tones[DOCUMENT_TONES[status]];
   return (
     <Touchable
-      onPress={() => router.push(getDocumentPath(vehicleId, kind))}
+      onPress={() => router.navigate(getDocumentPath(vehicleId, kind))}
       style={[styles.cell, { backgroundColor: background }]}
     >
       <Text variant="small" isCentered>
@@ -48,7 +48,7 @@ export function BoardRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const state = getVehicleState(vehicle, useToday());
   return (
     <Column testID="board-row">
-      <Touchable onPress={() => router.push(`/vehicles/${vehicle.id}`)}>
+      <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)}>
         <Row spreads wraps>
           <Plate plate={vehicle.regNumber} />
           <VehicleChip status={state.status} />

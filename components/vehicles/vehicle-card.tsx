@@ -3,20 +3,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { DOCUMENT_TONES } from "@/components/documents/document-status";
-import { describeDayCount } from "@/components/forms/date-field";
+import { describeDayCount } from "@/components/ui/relative-day";
 import { MediaImage } from "@/components/media/media-image";
 import { Card } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
 import { Plate } from "@/components/ui/plate";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
 import { tones } from "@/constants/theme";
 import { getThumbnailKey } from "@/domain/files";
-import { parsePlate } from "@/domain/plate";
 import { findNextDocument, getVehicleState, type VehicleState } from "@/domain/vehicle-status";
-import { getDraftPath } from "@/hooks/routes";
 import { useToday } from "@/hooks/use-clock";
-import type { Draft } from "@/types/drafts";
 import type { Vehicle } from "@/types/vehicles";
 import { VehicleChip } from "./vehicle-summary";
 
@@ -42,7 +38,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const state = getVehicleState(vehicle, useToday());
   const [photoKey] = vehicle.photoKeys;
   return (
-    <Card testID="vehicle-card" onPress={() => router.push(`/vehicles/${vehicle.id}`)}>
+    <Card testID="vehicle-card" onPress={() => router.navigate(`/vehicles/${vehicle.id}`)}>
       <Row gap="md">
         {photoKey !== undefined && (
           <MediaImage fileKey={getThumbnailKey(photoKey)} style={styles.photo} />
@@ -61,24 +57,6 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <VehicleChip status={state.status} />
         <NextEvent state={state} />
       </Row>
-    </Card>
-  );
-}
-
-export function VehicleDraftCard({ draft }: { draft: Draft }): ReactNode {
-  const { t } = useTranslation();
-  const plate = parsePlate(draft.forms.vehicle?.regNumber ?? "");
-  return (
-    <Card testID="vehicle-draft" onPress={() => router.push(getDraftPath(draft))}>
-      <Row spreads wraps>
-        {plate.ok ? (
-          <Plate plate={plate.value} />
-        ) : (
-          <Text variant="heading">{t("vehicles.newVehicle")}</Text>
-        )}
-        <Chip tone="neutral" label={t("vehicles.unsent")} />
-      </Row>
-      <Caption>{t("vehicles.continueDraft")}</Caption>
     </Card>
   );
 }

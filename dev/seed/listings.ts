@@ -118,7 +118,7 @@ export async function decideWaiting(
 ): Promise<void> {
   const staff = await server.getStaff();
   for (const version of await listVersions(server, partner, ownerId)) {
-    if (version.status === "under_review" && version.kind === (kind ?? version.kind)) {
+    if (version.status === "under_review" && (!kind || version.kind === kind)) {
       await staff.call("decideDocument", { documentId: version.id, decision });
     }
   }

@@ -133,7 +133,7 @@ test("an end reading below the start is refused, and an unlikely one is question
   await app.tapButton("End trip");
   await expect(app.getText("The end reading is below the start reading.")).toBeVisible();
   await app.fillFields({ "Odometer at end (km)": "11500" });
-  await expect(app.getButton("Yes, end at 10,500 km")).toBeVisible();
+  await expect(app.getButton("Yes, the trip was 10,500 km")).toBeVisible();
   await expect(app.getTestId("bill-total")).toHaveText("₹1,47,000");
 });
 

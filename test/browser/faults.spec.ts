@@ -55,7 +55,7 @@ test("a draft returns at its step, with its text and photo, after a restart", as
   await app.tapButton("Save and continue");
   await addFiles(app, "Camera", await createSmallImage(), "Photo 1");
   await page.goto("/vehicles");
-  await app.getTestId("vehicle-draft").click();
+  await app.tapButton("Continue");
   await expect(app.getText("Photo 1")).toBeVisible();
   await app.tapButton("Back");
   await expect(app.getField("Registration number")).toHaveValue("ka 1 ab 23");

@@ -178,3 +178,21 @@ test("a rejection raises an alert that opens its document", async ({ app, page, 
   await app.getTestId("alert").click();
   await expect(page).toHaveURL(`/documents/${vehicleId}/fitness`);
 });
+
+test("a solo owner's lapsed licence is named on the vehicle page", async ({ app, server }) => {
+  const { partner, vehicleId } = await createPartnerWithVehicle(server);
+  await expireDocument(server, partner.id, "licence");
+  await app.openAs(partner, `/vehicles/${vehicleId}`);
+  await expect(app.getText(/^It cannot take bookings \(Driving licence expired\)/)).toBeVisible();
+  await expect(app.getButton("Renew Driving licence")).toBeVisible();
+});
+
+test("a renewal that was begun and left is marked as not sent", async ({ app, server }) => {
+  const { partner } = await createExpiringVehicle(server, 5);
+  await app.openAs(partner);
+  await app.tapButton("Renew Insurance");
+  await app.getField("Valid until").pressSequentially("07012030");
+  await expect(app.getField("Valid until")).toHaveValue("07/01/2030");
+  await app.tapButton("Back");
+  await expect(app.getText("You began a new copy and have not sent it.")).toBeVisible();
+});

@@ -65,7 +65,7 @@ export function DetailsStep({
           <Button
             label={t("vehicle.openExisting")}
             variant="secondary"
-            onPress={() => router.push(`/vehicles/${duplicate.id}`)}
+            onPress={() => router.navigate(`/vehicles/${duplicate.id}`)}
           />
         </Notice>
       )}

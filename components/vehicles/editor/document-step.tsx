@@ -34,7 +34,7 @@ export function DocumentStep({
       }
     >
       <DocumentFields form={form} draft={draft} kind={kind} />
-      {hasDocumentInput(draft, kind) ? (
+      {hasDocumentInput(draft, kind) && convertingCount === 0 ? (
         <ConfirmButton
           label={t("editor.skip")}
           message={t("editor.skipText")}
@@ -45,7 +45,7 @@ export function DocumentStep({
         <Button
           label={t("editor.skip")}
           variant="plain"
-          disabled={isAwaitingFirstPage}
+          disabled={convertingCount > 0}
           onPress={skip.run}
         />
       )}

@@ -68,8 +68,7 @@ export const settings = {
   upiId: "UPI ID",
   noUpi: "Add your UPI ID",
   becomeFleet: "Become a fleet",
-  becomeFleetText:
-    "A fleet can add drivers and assigns one to each booking. This cannot be undone.",
+  becomeFleetText: "A fleet can add drivers and assign one to each booking. This cannot be undone.",
   leaveFleet: "Leave the fleet",
   leaveFleetText: "Your future trips go back to the owner, and you no longer see any of them.",
   signOut: "Sign out",

@@ -76,6 +76,7 @@ export const booking = {
     partner: "Cancelled by the owner: {{reason}}",
     decline: "Declined: {{reason}}",
   },
+  invalidWarning: "{{kind, documentKind}} is not approved, and this trip needs it.",
   lapseWarning:
     "{{kind, documentKind}} is valid only until {{date, day}}, before this trip's last day.",
 };
@@ -91,7 +92,7 @@ export const trip = {
   correctionHint: "Change the figures below only if they are wrong. The first ones stay on record.",
   unusualDistance:
     "That is {{km, number}} km, and the quote was for {{quotedKm, number}} km. Check both readings.",
-  confirmDistance: "Yes, end at {{km, number}} km",
+  confirmDistance: "Yes, the trip was {{km, number}} km",
   paymentQuestion: "How did the customer pay {{amount, rupees}}?",
   startFigures: "Odometer {{odoStart, number}}",
   endFigures:

@@ -5,7 +5,7 @@ export const document = {
   startsOn: "Approved. It starts on {{date, day}}.",
   noExpiry: "It does not expire.",
   approved: "Checked by our team.",
-  followsFitness: "As per fitness: it is valid while the fitness is.",
+  followsFitness: "As per fitness: valid as long as the fitness certificate.",
   renewalInReview: "The renewal is under review.",
   renewalDeadline:
     "The renewal is under review. Bookings stop on {{date, day}} unless it is approved.",
@@ -17,6 +17,7 @@ export const document = {
   atRisk_one: "{{count}} booking worth {{amount, rupees}} is at risk.",
   atRisk_other: "{{count}} bookings worth {{amount, rupees}} are at risk.",
   retakePage: "Only page {{number}} needs a retake.",
+  unsentDraft: "You began a new copy and have not sent it.",
   history: "History",
   noVersions: "Nothing has been sent yet.",
   sentAt: "Sent on {{time, day}}, {{time, time}}",

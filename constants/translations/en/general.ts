@@ -50,6 +50,7 @@ export const sync = {
   emptyText: "Nothing is waiting on this phone.",
   offline: "You are offline. Showing saved data.",
   pending: "Pending sync",
+  unsent: "Not sent yet",
   notSaved: "Not saved",
   willRetry: "It did not go through yet. We will keep trying.",
   retryNow: "Retry now",
@@ -66,6 +67,8 @@ export const sync = {
   unreadableText:
     "Some unsent work on this phone is damaged. Check your vehicles and trips, and enter again what is missing.",
   draftNotSaved: "Your phone's storage is full. This draft is lost if the app closes.",
+  discardTripText:
+    "This step and the later steps of this trip will be deleted, with their readings, bill and payment. If you drove the trip, call support first.",
   discardDraft: "Discard draft",
   discardText: "What you typed and the pictures you added will be deleted.",
 };
@@ -98,8 +101,7 @@ export const home = {
   requests: "Pending requests",
   trips: "Today's trips",
   papers: "Papers that need attention",
-  morePapers: "See more on the board",
-  nothingDue: "No paper needs you now. We warn you 30 days and 7 days before one expires.",
+  nothingDue: "No papers need attention. We warn you 30 days and 7 days before one expires.",
 };
 
 export const notifications = {
@@ -112,6 +114,8 @@ export const notifications = {
   granted: "Notifications are on.",
   denied: "Notifications are off. You may miss a request or an expiring paper.",
   enable: "Turn on notifications",
+  checkRenewal:
+    "The last day of {{kind, documentKind}} of {{owner}} is {{date, day}}. Check that its renewal is approved.",
   expiryTitle_one: "A paper needs renewal",
   expiryTitle_other: "{{count}} papers need renewal",
   kinds: {

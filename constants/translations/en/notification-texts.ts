@@ -2,8 +2,9 @@ export const notificationTexts = {
   early_warning: "{{kind, documentKind}} of {{owner}} expires on {{date, day}}. Renew it early.",
   final_warning:
     "{{kind, documentKind}} of {{owner}} expires on {{date, day}}. Renew it now to stay on the road.",
-  early_digest: "Papers due for renewal within 30 days: {{warningCount}}.",
-  final_digest: "Papers due for renewal: {{warningCount}}. Within 7 days: {{finalWarningCount}}.",
+  early_digest: "Papers newly due for renewal within 30 days: {{warningCount}}.",
+  final_digest:
+    "Papers newly due for renewal: {{warningCount}}. Within 7 days: {{finalWarningCount}}.",
   document_expired: "{{kind, documentKind}} of {{owner}} expired on {{date, day}}.",
   licence_expired:
     "The driving licence of {{owner}} expired on {{date, day}}. No trips until it is renewed.",

@@ -4,8 +4,6 @@ export const vehicles = {
   emptyTitle: "Add your first vehicle",
   emptyText: "Keep its RC, insurance, fitness and permit at hand. It works without a signal too.",
   newVehicle: "New vehicle",
-  unsent: "Not sent yet",
-  continueDraft: "Saved on this phone. Tap to continue.",
 };
 
 export const vehicle = {
@@ -21,9 +19,13 @@ export const vehicle = {
   bookableNoService:
     "It can take bookings until {{date, day}}, once you set its fares and switch a service on.",
   bookableRenew: "It can take bookings until {{date, day}}, so renew {{kind, documentKind}} now.",
-  bookableInReview: "It can take bookings until {{date, day}}, while we check what you sent.",
+  bookableInReview:
+    "It can take bookings until {{date, day}}, and longer once your renewal is approved.",
+  bookableAttention:
+    "It can take bookings until {{date, day}}, but {{kind, documentKind}} needs your attention.",
   blocked: "It cannot take bookings ({{causes}}).",
   blockedUntil: {
+    start: "It cannot take bookings ({{causes}}) until the approved paper starts on {{date, day}}.",
     submit: "It cannot take bookings ({{causes}}), so add {{kind, documentKind}} next.",
     resubmit: "It cannot take bookings ({{causes}}), so send {{kind, documentKind}} again.",
     renew: "It cannot take bookings ({{causes}}), so renew {{kind, documentKind}} now.",
@@ -34,6 +36,7 @@ export const vehicle = {
     rejected: "{{names}} rejected",
     revoked: "{{names}} withdrawn",
     missing: "{{names}} not sent",
+    renewing: "{{names}} expired, renewal under review",
     not_started: "{{names}} not started",
     under_review: "{{names}} under review",
     plate: "its plate is no longer listed under you",

@@ -71,6 +71,7 @@ export const booking = {
     partner: "मालिक ने रद्द की: {{reason}}",
     decline: "मना की: {{reason}}",
   },
+  invalidWarning: "{{kind, documentKind}} मंज़ूर नहीं है, और इस ट्रिप के लिए ज़रूरी है।",
   lapseWarning:
     "{{kind, documentKind}} की मियाद {{date, day}} तक ही है, यानी इस ट्रिप के आख़िरी दिन से पहले।",
 };
@@ -86,7 +87,7 @@ export const trip = {
   correctionHint: "नीचे के आँकड़े गलत होने पर ही बदलें। पहले वाले रिकॉर्ड में रहेंगे।",
   unusualDistance:
     "यह {{km, number}} किमी बनता है, जबकि बुकिंग {{quotedKm, number}} किमी की थी। दोनों रीडिंग जाँचें।",
-  confirmDistance: "हाँ, {{km, number}} किमी पर ख़त्म करें",
+  confirmDistance: "हाँ, ट्रिप {{km, number}} किमी की थी",
   paymentQuestion: "ग्राहक ने {{amount, rupees}} कैसे दिए?",
   startFigures: "मीटर {{odoStart, number}}",
   endFigures:

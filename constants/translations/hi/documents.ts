@@ -16,6 +16,7 @@ export const document = {
   atRisk_one: "{{amount, rupees}} की {{count}} बुकिंग ख़तरे में है।",
   atRisk_other: "{{amount, rupees}} की {{count}} बुकिंग ख़तरे में हैं।",
   retakePage: "सिर्फ़ पन्ना {{number}} दोबारा लेना है।",
+  unsentDraft: "आपने नई कॉपी शुरू की है, पर भेजी नहीं है।",
   history: "अब तक का ब्योरा",
   noVersions: "अभी कुछ नहीं भेजा गया है।",
   sentAt: "भेजा: {{time, day}}, {{time, time}}",
@@ -56,7 +57,7 @@ export const documentForm = {
   authorisationExpiryDate: "सालाना ऑथराइज़ेशन कब तक (अगर हो)",
   permitKind: "परमिट का प्रकार",
   aadhaarHint: "इसकी जाँच इसी फ़ोन में होती है। सिर्फ़ आख़िरी 4 अंक भेजे जाते हैं।",
-  unusualExpiry: "इस कागज़ के लिए यह तारीख़ आम से ज़्यादा दूर है। साल जाँच लें; सही हो तो आगे बढ़ें।",
+  unusualExpiry: "इस कागज़ के लिए यह तारीख़ सामान्य से काफ़ी आगे की है। साल जाँच लें; सही हो तो आगे बढ़ें।",
   hireRestricted:
     "हो सकता है इस परमिट पर गाड़ी ड्राइवर के साथ किराये पर न दी जा सके। आप फिर भी भेज सकते हैं, फ़ैसला हमारी टीम करेगी।",
   guides: {

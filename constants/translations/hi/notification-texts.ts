@@ -2,8 +2,8 @@ export const notificationTexts = {
   early_warning: "{{owner}}: {{kind, documentKind}} की आख़िरी तारीख़ {{date, day}} है। समय से रिन्यू करें।",
   final_warning:
     "{{owner}}: {{kind, documentKind}} की आख़िरी तारीख़ {{date, day}} है। काम न रुके, इसलिए अभी रिन्यू करें।",
-  early_digest: "30 दिन के अंदर रिन्यू करने वाले कागज़: {{warningCount}}।",
-  final_digest: "रिन्यू करने वाले कागज़: {{warningCount}}। 7 दिन के अंदर: {{finalWarningCount}}।",
+  early_digest: "{{warningCount}} और कागज़ की तारीख़ 30 दिन के अंदर है। रिन्यू करें।",
+  final_digest: "{{warningCount}} और कागज़ की तारीख़ पास है। 7 दिन के अंदर: {{finalWarningCount}}।",
   document_expired: "{{owner}}: {{kind, documentKind}} की मियाद {{date, day}} को ख़त्म हो गई।",
   licence_expired:
     "{{owner}} का ड्राइविंग लाइसेंस {{date, day}} को ख़त्म हो गया। रिन्यू होने तक कोई ट्रिप नहीं मिलेगी।",
@@ -18,7 +18,7 @@ export const notificationTexts = {
   partner_verified: "आपका सत्यापन हो गया।",
   partner_unverified:
     "आपका सत्यापन हट गया है, इसलिए आपकी गाड़ियों को नई बुकिंग नहीं मिलेंगी। अपना कागज़ दोबारा भेजें।",
-  plate_lost: "{{plate, plate}} अब आपके नाम पर दर्ज नहीं है। अगर यह आपकी है तो सहायता को कॉल करें।",
+  plate_lost: "{{plate, plate}} अब इस ऐप में आपके खाते में नहीं है। अगर यह आपकी है तो सहायता टीम को कॉल करें।",
   plate_reserved: "{{plate, plate}} अब आपके लिए रखी गई है। 14 दिन के अंदर गाड़ी सेव करें।",
   request_received:
     "{{plate, plate}} के लिए {{startAt, dateTime}} की नई रिक्वेस्ट: {{amount, rupees}}।",

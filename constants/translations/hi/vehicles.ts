@@ -4,8 +4,6 @@ export const vehicles = {
   emptyTitle: "अपनी पहली गाड़ी जोड़ें",
   emptyText: "उसकी RC, बीमा, फ़िटनेस और परमिट पास रखें। यह बिना नेटवर्क के भी हो जाता है।",
   newVehicle: "नई गाड़ी",
-  unsent: "अभी भेजी नहीं",
-  continueDraft: "इस फ़ोन में सेव है। आगे बढ़ने के लिए दबाएँ।",
 };
 
 export const vehicle = {
@@ -20,9 +18,11 @@ export const vehicle = {
   bookable: "यह {{date, day}} तक बुकिंग ले सकती है, और अभी कुछ नहीं करना है।",
   bookableNoService: "किराया तय करके कोई सेवा चालू करते ही यह {{date, day}} तक बुकिंग ले सकती है।",
   bookableRenew: "यह {{date, day}} तक बुकिंग ले सकती है, इसलिए {{kind, documentKind}} अभी रिन्यू करें।",
-  bookableInReview: "यह {{date, day}} तक बुकिंग ले सकती है, और आपका भेजा कागज़ जाँच में है।",
+  bookableInReview: "यह {{date, day}} तक बुकिंग ले सकती है, और नया कागज़ मंज़ूर होने पर उसके बाद भी।",
+  bookableAttention: "यह {{date, day}} तक बुकिंग ले सकती है, पर {{kind, documentKind}} पर ध्यान दें।",
   blocked: "यह बुकिंग नहीं ले सकती ({{causes}})।",
   blockedUntil: {
+    start: "मंज़ूर कागज़ {{date, day}} को लागू होने तक यह बुकिंग नहीं ले सकती ({{causes}})।",
     submit: "यह बुकिंग नहीं ले सकती ({{causes}}), इसलिए अब {{kind, documentKind}} जोड़ें।",
     resubmit: "यह बुकिंग नहीं ले सकती ({{causes}}), इसलिए {{kind, documentKind}} दोबारा भेजें।",
     renew: "यह बुकिंग नहीं ले सकती ({{causes}}), इसलिए {{kind, documentKind}} अभी रिन्यू करें।",
@@ -33,9 +33,10 @@ export const vehicle = {
     rejected: "{{names}} नामंज़ूर",
     revoked: "{{names}} की मंज़ूरी वापस",
     missing: "{{names}} भेजना बाकी",
+    renewing: "{{names}} की मियाद ख़त्म, नया कागज़ जाँच में",
     not_started: "{{names}} अभी लागू नहीं",
     under_review: "{{names}} जाँच में",
-    plate: "इसकी प्लेट अब आपके नाम पर दर्ज नहीं है",
+    plate: "इसकी प्लेट अब इस ऐप में आपके खाते में नहीं है",
     partner: "आपके अपने कागज़ मंज़ूर नहीं हैं",
   },
   pendingDetails: "RC दोबारा मंज़ूर होने पर ये बदलाव लागू होंगे।",
@@ -50,7 +51,7 @@ export const vehicle = {
 export const editor = {
   editTitle: "गाड़ी में बदलाव",
   finishLater: "बाद में पूरा करें",
-  progress: "{{total}} में से चरण {{number}}",
+  progress: "चरण {{number}} / {{total}}",
   continue: "सेव करके आगे बढ़ें",
   save: "गाड़ी सेव करें",
   regNumber: "रजिस्ट्रेशन नंबर",

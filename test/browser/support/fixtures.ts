@@ -3,10 +3,9 @@ import { LocalServer } from "@/dev/emulator/local-server";
 import { createEmulatorPorts } from "@/dev/emulator/server-ports";
 import { AppPage } from "./app-page";
 
-const ports = createEmulatorPorts();
-
 export const test = base.extend({
-  server: async ({}, provide) => provide(new LocalServer(ports)),
+  ports: [createEmulatorPorts(), { scope: "worker" }],
+  server: async ({ ports }, provide) => provide(new LocalServer(ports)),
   app: async ({ page, server }, provide) => {
     const pageErrors = [];
     page.on("pageerror", (error) => pageErrors.push(error.stack));

@@ -1,5 +1,4 @@
-import { router } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/context/account-context";
@@ -10,59 +9,30 @@ import { ignoreError } from "@/services/ignore-error";
 import { selectNextExpiringDrivers, selectNextExpiringVehicles } from "@/services/live/queries";
 import type { Alert } from "@/types/ports";
 import type { TFunction } from "i18next";
-import { getTargetPath } from "./routes";
 import { useToday } from "./use-clock";
 import { useLiveList } from "./use-live-list";
-import {
-  useNotificationFormatter,
-  useNotificationPermission,
-  useNotifications,
-} from "./use-notifications";
+import { useNotificationPermission } from "./use-notifications";
+import { FINAL_WARNING_DAYS } from "@/constants/limits";
+import { countDaysBetween } from "@/domain/calendar";
+import type { Day } from "@/types/common";
+import type { OwnedDocument } from "@/types/documents";
 
-/** Raises an alert for each notification that arrives while the app is open, and opens tapped alerts. */
-export function useLiveAlerts(): void {
-  const { push } = useSession().ports;
-  const { t } = useTranslation();
-  const formatNotification = useNotificationFormatter();
-  const { items, isLive } = useNotifications();
-  const knownIds = useRef<Set<string> | null>(null);
+const MAX_ALERT_LINES = 3;
 
-  useEffect(() => push.onMessage((target) => router.navigate(getTargetPath(target))), [push]);
-
-  useEffect(() => {
-    if (!isLive) return;
-    const previousIds = knownIds.current;
-    knownIds.current = new Set(items.map(({ id }) => id));
-    if (!previousIds) return;
-    // Items after the last known one are older pages, not arrivals.
-    const lastKnownIndex = items.findLastIndex(({ id }) => previousIds.has(id));
-    for (const notification of lastKnownIndex < 0 ? items : items.slice(0, lastKnownIndex)) {
-      const { id, isAlert, read, kind, target } = notification;
-      if (previousIds.has(id) || !isAlert || read) continue;
-      push
-        .showAlert({
-          title: t(`notifications.kinds.${kind}`),
-          body: formatNotification(notification),
-          target,
-        })
-        .catch(ignoreError);
-    }
-  }, [items, isLive, push, t, formatNotification]);
+function describeExpiry(t: TFunction, day: Day, { ownerLabel, state }: OwnedDocument): string {
+  const lastDay = state.lastDay ?? day;
+  const params = { kind: state.kind, owner: ownerLabel, date: lastDay };
+  // The renewal may be approved while the app is closed, so this wording is true either way.
+  if (state.renewalStatus === "under_review") return t("notifications.checkRenewal", params);
+  if (day > lastDay) return t("notificationTexts.document_expired", params);
+  const isFinal = countDaysBetween(day, lastDay) <= FINAL_WARNING_DAYS;
+  return t(isFinal ? "notificationTexts.final_warning" : "notificationTexts.early_warning", params);
 }
 
 function describeExpiryAlert(t: TFunction, { day, documents }: ExpiryAlert): Alert {
-  const lines = documents.slice(0, 3).map(({ ownerLabel, state }) =>
-    t(
-      day > (state.lastDay ?? day)
-        ? "notificationTexts.document_expired"
-        : "notificationTexts.early_warning",
-      {
-        kind: state.kind,
-        owner: ownerLabel,
-        date: state.lastDay,
-      },
-    ),
-  );
+  const lines = documents
+    .slice(0, MAX_ALERT_LINES)
+    .map((document) => describeExpiry(t, day, document));
   const [first] = documents;
   return {
     title: t("notifications.expiryTitle", { count: documents.length }),
