@@ -4,8 +4,6 @@ import { PROJECT_ID } from "./addresses";
 import { OFFLINE_ENVIRONMENT } from "./environment";
 
 const COMMON_ARGS = [
-  "--config",
-  "firebase.dev.json",
   "--only",
   "auth,firestore,functions",
   "--project",
@@ -20,8 +18,13 @@ interface Emulators {
   ready: Promise<void>;
 }
 
-export function spawnEmulators(command: "start" | "exec", args: string[]): Emulators {
-  const child = spawn("firebase", [`emulators:${command}`, ...COMMON_ARGS, ...args], {
+export function spawnEmulators(
+  command: "start" | "exec",
+  args: string[],
+  configPath = "firebase.dev.json",
+): Emulators {
+  const firebaseArgs = [`emulators:${command}`, "--config", configPath, ...COMMON_ARGS, ...args];
+  const child = spawn("firebase", firebaseArgs, {
     // The default of 10 seconds for loading the functions is too short on a busy machine.
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
     stdio: ["ignore", "pipe", "inherit"],
