@@ -64,7 +64,7 @@ export function allowBlank<Input, Output>(
 
 type NumberSchema = v.GenericSchema<string | number, number>;
 
-export function createDecimalSchema(min: number, max: number): NumberSchema {
+function createDecimalSchema(min: number, max: number): NumberSchema {
   const rangeMessage = encodeMessage("out_of_range", { min, max });
   return v.pipe(
     v.union([v.string(), v.number()]),
