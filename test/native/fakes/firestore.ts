@@ -3,6 +3,10 @@
 const OPERATORS = {
   "==": (actual, expected) => actual === expected,
   ">": (actual, expected) => actual !== null && actual > expected,
+  ">=": (actual, expected) => actual !== null && actual >= expected,
+  "<=": (actual, expected) => actual !== null && actual <= expected,
+  in: (actual, expected) => expected.includes(actual),
+  "array-contains-any": (actual, expected) => actual.some((value) => expected.includes(value)),
 };
 
 export const firestore = {};

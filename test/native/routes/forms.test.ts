@@ -55,7 +55,7 @@ describe("the vehicle editor's Photos step", () => {
     await pressBack();
     await typeText(t("editor.makeModel"), "Honda Cit");
     await pressBack();
-    await pressButton(new RegExp(t("vehicles.continueDraft")));
+    await pressButton(t("common.continue"));
     expect(screen.getByLabelText(t("editor.makeModel"))).toHaveDisplayValue("Honda Cit");
   });
 
