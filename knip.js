@@ -11,6 +11,8 @@ module.exports = {
       entry: [
         "dev/app.tsx",
         "dev/desk/page/main.tsx",
+        "test/bench/functions/index.ts",
+        "test/bench/support/render-timer.js",
         // Jest loads these in place of the packages that they stand in for.
         "test/native/fakes/*.ts",
         "test/native/support/require-context*",
