@@ -1,7 +1,6 @@
 import { type ChildProcess, execSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { createInterface } from "node:readline";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@/constants/time";
 import { findAccount } from "@/functions/accounts/phone-numbers";

@@ -5,7 +5,6 @@ import type { Day, EpochMs } from "@/types/common";
 import type { BookingRequestInput, TripPlan } from "@/types/contracts/staff";
 import type { Rates } from "@/types/fares";
 import type { Vehicle } from "@/types/vehicles";
-import { dayInIndia } from "./calendar";
 import { computeBill } from "./fare";
 import { pickVehicleDetails } from "./vehicle-details";
 
@@ -31,10 +30,6 @@ export function getBookingWindow(plan: TripPlan, rates: Rates): BookingWindow {
 /** Windows that only touch do not overlap. */
 export function areWindowsOverlapping(left: BookingWindow, right: BookingWindow): boolean {
   return left.startAt < right.windowEndAt && right.startAt < left.windowEndAt;
-}
-
-export function getLastTripDay({ windowEndAt }: BookingWindow): Day {
-  return dayInIndia(windowEndAt - 1);
 }
 
 export function quoteFare(plan: TripPlan, rates: Rates): number {

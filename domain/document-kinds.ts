@@ -34,7 +34,7 @@ export function isUndecided(status: DocumentStatus): boolean {
   return status === "uploaded" || status === "under_review";
 }
 
-export function isRefused(status: DocumentStatus): boolean {
+export function isRejectedOrRevoked(status: DocumentStatus): boolean {
   return status === "rejected" || status === "revoked";
 }
 

@@ -7,9 +7,9 @@ import type {
   DocumentSummary,
   DocumentVersion,
 } from "@/types/documents";
-import { countDaysBetween, findEarliestDay, findLatestDay } from "./calendar";
+import { addDays, countDaysBetween, findEarliestDay, findLatestDay } from "./calendar";
 import { findCoverageEnd, UNLIMITED_DAY } from "./cover";
-import { isApprovedOrExpired, isRefused, isUndecided } from "./document-kinds";
+import { isApprovedOrExpired, isRejectedOrRevoked, isUndecided } from "./document-kinds";
 
 export function hasEnded({ expiryDate }: Pick<CoveragePeriod, "expiryDate">, today: Day): boolean {
   return expiryDate !== null && expiryDate < today;
@@ -70,19 +70,44 @@ function getUncoveredStatus(
   return "rejected";
 }
 
-function getRenewalStatus({ periods, latest }: DocumentSummary): DocumentState["renewalStatus"] {
+function extendsCoverage({ expiryDate }: CoveragePeriod, coverageEnd: Day | null): boolean {
+  return coverageEnd === null || (expiryDate ?? UNLIMITED_DAY) > coverageEnd;
+}
+
+function getRenewalStatus(
+  { periods, latest }: DocumentSummary,
+  coverageEnd: Day | null,
+): DocumentState["renewalStatus"] {
   if (!latest || periods.length === 0) return null;
-  if (isUndecided(latest.status)) return "under_review";
-  return isRefused(latest.status) ? "rejected" : null;
+  if (isRejectedOrRevoked(latest.status)) return "rejected";
+  if (!isUndecided(latest.status)) return null;
+  return extendsCoverage(latest, coverageEnd) ? "under_review" : "copy_under_review";
+}
+
+function findLateRenewalStart(
+  { latest }: DocumentSummary,
+  coverageEnd: Day | null,
+  today: Day,
+): Day | null {
+  if (!latest?.validFrom || !isUndecided(latest.status)) return null;
+  const lastCoveredDay = coverageEnd ?? addDays(today, -1);
+  return countDaysBetween(lastCoveredDay, latest.validFrom) > 1 ? latest.validFrom : null;
 }
 
 function getAction(
   status: DocumentState["status"],
-  { latest }: DocumentSummary,
+  summary: DocumentSummary,
+  coverageEnd: Day | null,
 ): DocumentState["action"] {
+  const { latest } = summary;
   if (!latest) return "submit";
-  if (status === "valid" || isUndecided(latest.status)) return null;
-  return isRefused(latest.status) ? "resubmit" : "renew";
+  if (isRejectedOrRevoked(latest.status) && extendsCoverage(latest, coverageEnd)) return "resubmit";
+  if (status === "valid") return null;
+  if (!isUndecided(latest.status)) return "renew";
+  // A version in review helps only if it would continue the coverage without a gap.
+  return coverageEnd !== null && !hasCoverageIfApproved(summary, addDays(coverageEnd, 1))
+    ? "renew"
+    : null;
 }
 
 export function getDocumentState(
@@ -107,9 +132,10 @@ export function getDocumentState(
     lastDay,
     daysLeft,
     resumesOn: findEarliestDay(laterStartDays),
-    renewalStatus: getRenewalStatus(summary),
+    renewalStatus: getRenewalStatus(summary, coverageEnd),
+    renewalStartsOn: findLateRenewalStart(summary, coverageEnd, today),
     followsFitness: false,
-    action: getAction(status, summary),
+    action: getAction(status, summary, coverageEnd),
   };
 }
 
@@ -131,4 +157,14 @@ function getUrgencyRank(state: DocumentState): number {
 /** Orders expired documents first, then others without coverage, then by the days left. */
 export function compareUrgency(left: DocumentState, right: DocumentState): number {
   return getUrgencyRank(left) - getUrgencyRank(right);
+}
+
+/** A new version can be sent at any time, even when none is needed. */
+export function getOptionalAction({
+  renewalStatus,
+  lastDay,
+  followsFitness,
+}: DocumentState): "resubmit" | "renew" | "replace" {
+  if (renewalStatus === "rejected") return "resubmit";
+  return renewalStatus === null && lastDay !== null && !followsFitness ? "renew" : "replace";
 }

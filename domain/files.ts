@@ -8,6 +8,7 @@ import type { FileExtension, FileKind } from "@/types/files";
 
 /** PDF readers accept the `%PDF-` header anywhere in the first 1,024 bytes. */
 export const FILE_HEADER_BYTES = 1024;
+const THUMBNAIL_SUFFIX = "-thumbnail.jpg";
 
 /** Identifies a storable file by its first bytes. */
 export function detectExtension(bytes: Uint8Array): FileExtension | null {
@@ -39,5 +40,9 @@ export function getChunkRange(
 }
 
 export function getThumbnailKey(photoKey: string): string {
-  return photoKey.replace(/\.jpg$/, "-thumbnail.jpg");
+  return photoKey.replace(/\.jpg$/, THUMBNAIL_SUFFIX);
+}
+
+export function isThumbnailKey(fileKey: string): boolean {
+  return fileKey.endsWith(THUMBNAIL_SUFFIX);
 }

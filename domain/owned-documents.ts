@@ -8,7 +8,11 @@ import { formatPlate } from "./plate";
 import { getVehicleState } from "./vehicle-status";
 
 export function listVehicleDocuments(vehicle: Vehicle, today: Day): OwnedDocument[] {
-  const owner = { ownerId: vehicle.id, ownerLabel: formatPlate(vehicle.regNumber) };
+  const owner = {
+    ownerId: vehicle.id,
+    ownerLabel: formatPlate(vehicle.regNumber),
+    plate: vehicle.regNumber,
+  };
   return getVehicleState(vehicle, today).documents.map((state) => ({ ...owner, state }));
 }
 

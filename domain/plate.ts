@@ -81,6 +81,8 @@ export function parsePlate(text: string): Parsed<PlateReason> {
 /** Formats a key from `parsePlate` for display: `KA 01 AB 0023`. */
 export function formatPlate(key: string): string {
   const { state, district, series, number } = splitKey(key);
+  // Delhi drops the district's zero and prints the series beside it.
+  if (state === "DL") return `${state} ${Number(district)}${series} ${number}`;
   return [state, district, series, number].filter(Boolean).join(" ");
 }
 
@@ -91,9 +93,9 @@ function listPrefixes(text: string): string[] {
 /** Lists the stored tokens that find `key` by its start, its number or its last digits. */
 export function listSearchTokens(key: string): string[] {
   const { series, number } = splitKey(key);
-  const numberSuffixes = Array.from(number, (_, index) => number.slice(index));
+  const suffixes = Array.from(series + number, (_, index) => (series + number).slice(index));
   const prefixes = [key, series + number, number].flatMap(listPrefixes);
-  return [...new Set([...prefixes, ...numberSuffixes, series + Number(number)])];
+  return [...new Set([...prefixes, ...suffixes, series + Number(number)])];
 }
 
 /** Lists the tokens that a typed search can mean, since `KA 1 AB 1` may be whole or unfinished. */

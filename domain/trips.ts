@@ -56,7 +56,7 @@ export function isStepRecorded(booking: Booking, step: TripAction["type"]): bool
 }
 
 /** True if recording `action` would leave the booking's figures as they are. */
-export function hasSameFigures(booking: Booking, action: TripAction): boolean {
+export function matchesRecordedValues(booking: Booking, action: TripAction): boolean {
   if (action.type === "start") return action.odoStart === booking.firstOdoStart;
   if (action.type === "payment") return action.method === booking.paymentMethod;
   const fields = ["odoStart", "odoEnd", "tolls", "interstateTax"] as const;

@@ -14,6 +14,7 @@ import {
   getFileKeys,
   setFileKeys,
 } from "./drafts";
+import { isExemptionClaim } from "./document-kinds";
 import { formatPlate } from "./plate";
 import { createVehicleDetailsSchema, photoKeysSchema } from "./schemas/vehicle";
 
@@ -116,5 +117,7 @@ export function parseVehicleDraft(
     if (!document.success) return { invalidStep: kind };
     documents.push(document.output);
   }
+  const needsRc = documents.some(({ validityBasis }) => isExemptionClaim(validityBasis));
+  if (needsRc && !hasDocumentInput(draft, "rc")) return { invalidStep: "rc" };
   return { details: details.output, ac: values.ac, photoKeys, documents };
 }

@@ -61,8 +61,10 @@ function getUrgency(
   if (!vehicle.holdsPlate || lostPartnerVerification || needsActionNow) return "action_needed";
   if (actionable.length > 0) return "expiring";
 
-  const hasWaitingRenewal = documents.some(({ renewalStatus }) => renewalStatus === "under_review");
-  return status === "verified" && !hasWaitingRenewal ? "fine" : "in_review";
+  const isAnyInReview = VEHICLE_DOCUMENT_KINDS.some(
+    (kind) => vehicle.documents[kind].latest?.status === "under_review",
+  );
+  return status === "verified" && !isAnyInReview ? "fine" : "in_review";
 }
 
 export function getVehicleState(vehicle: StatusFields, today: Day): VehicleState {
@@ -78,11 +80,6 @@ export function getVehicleState(vehicle: StatusFields, today: Day): VehicleState
     validThrough: documents.every(hasCoverage) ? nextExpiryDate : null,
     nextExpiryDate,
   };
-}
-
-/** Lists the documents that keep the vehicle from being verified. */
-export function listUncoveredDocuments({ documents }: VehicleState): DocumentState[] {
-  return documents.filter((state) => !hasCoverage(state) && !state.followsFitness);
 }
 
 /** Finds the document that the owner should act on first. */

@@ -1,10 +1,15 @@
 import { useEffect, useEffectEvent } from "react";
+import { useStore } from "zustand";
+import { SECOND_MS } from "@/constants/time";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { ignoreError } from "@/services/ignore-error";
 import { useToday } from "./use-clock";
 import { useLanguage } from "./use-language";
 import { useIsOffline } from "./use-live-list";
+
+/** Connected listeners deliver a change well within this time. */
+const SNAPSHOT_DELAY_MS = 30 * SECOND_MS;
 
 /** On opening, on reconnecting and at midnight, corrects the clock and reconciles overdue records. */
 export function useAccountSync(): void {
@@ -30,4 +35,16 @@ export function useLanguageSync(): void {
   useEffect(() => {
     if (!isOffline) syncLanguage();
   }, [language, isOffline]);
+}
+
+/** Forgets acknowledged calls once the listeners have had time to deliver their effects. */
+export function useAcknowledgementCleanup(): void {
+  const { queue } = useSession();
+  const itemCount = useStore(queue.store, (state) => state.acknowledgedItems.length);
+  const isOffline = useIsOffline();
+  useEffect(() => {
+    if (isOffline || itemCount === 0) return;
+    const timer = setTimeout(queue.clearAcknowledged, SNAPSHOT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [queue, itemCount, isOffline]);
 }

@@ -14,7 +14,7 @@ import type { OwnedDocument } from "@/types/documents";
 import type { NamedTask, QueueItem } from "@/types/queue";
 import { useClock } from "./use-clock";
 import { type ListResult, type RecordResult, useLiveList, useRecordById } from "./use-live-list";
-import { useAcknowledgedTasks, useQueuedTasks } from "./use-queue";
+import { useAcknowledgedTasks, useQueuedTasks, useUnconfirmedTasks } from "./use-queue";
 
 type TripTask = NamedTask<"recordTripAction">;
 
@@ -24,7 +24,7 @@ function useBookingScope(): BookingScope {
 }
 
 /** Lists the trip actions that the stored bookings may not show yet, oldest first. */
-function useLocalTripTasks(): { queued: TripTask[]; all: TripTask[] } {
+function useLocalTripTasks(): TripTask[] {
   const acknowledged = useAcknowledgedTasks("recordTripAction").map(({ task }) => task);
   const items = useQueuedTasks("recordTripAction");
   const refusedIds = items
@@ -33,7 +33,7 @@ function useLocalTripTasks(): { queued: TripTask[]; all: TripTask[] } {
   const queued = items
     .map(({ task }) => task)
     .filter(({ booking }) => !refusedIds.includes(booking.id));
-  return { queued, all: [...acknowledged, ...queued] };
+  return [...acknowledged, ...queued];
 }
 
 function applyTasks(booking: Booking, tasks: TripTask[]): Booking {
@@ -50,15 +50,16 @@ export function useRequests(): ListResult<Booking> {
 export function useBookings(phase: Exclude<BookingPhase, "request">): ListResult<Booking> {
   const list = useLiveList(selectBookings(useBookingScope(), phase));
   const tasks = useLocalTripTasks();
+  const unconfirmedItems = useUnconfirmedTasks("recordTripAction");
   const nextMinute = useClock((now) => Math.ceil(now / MINUTE_MS) * MINUTE_MS);
   const bookingsById = new Map(
-    [...tasks.queued.map((task) => task.booking), ...list.items].map((booking) => [
+    [...unconfirmedItems.map(({ task }) => task.booking), ...list.items].map((booking) => [
       booking.id,
       booking,
     ]),
   );
   const items = [...bookingsById.values()]
-    .map((booking) => applyTasks(booking, tasks.all))
+    .map((booking) => applyTasks(booking, tasks))
     .filter((booking) => getBookingPhase(booking, nextMinute) === phase);
   return { ...list, items, status: items.length > 0 ? "ready" : list.status };
 }
@@ -66,9 +67,8 @@ export function useBookings(phase: Exclude<BookingPhase, "request">): ListResult
 export function useBooking(bookingId: string): RecordResult<Booking> {
   const result = useRecordById("bookings", useBookingScope(), bookingId);
   const tasks = useLocalTripTasks();
-  const booking =
-    result.record ?? tasks.queued.find((task) => task.booking.id === bookingId)?.booking;
-  return booking ? { ...result, status: "ready", record: applyTasks(booking, tasks.all) } : result;
+  const booking = result.record ?? tasks.find((task) => task.booking.id === bookingId)?.booking;
+  return booking ? { ...result, status: "ready", record: applyTasks(booking, tasks) } : result;
 }
 
 export function useQueuedTripActions(bookingId: string): QueueItem[] {

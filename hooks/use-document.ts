@@ -22,7 +22,7 @@ import { useDraftForm, useDrafts } from "./use-draft";
 import { useDriver } from "./use-drivers";
 import { type ListResult, type RecordResult, useLiveList } from "./use-live-list";
 import { goBack } from "./use-navigation";
-import { useQueuedTasks } from "./use-queue";
+import { useUnconfirmedTasks } from "./use-queue";
 import type { Form } from "./use-schema-form";
 import { useVehicle } from "./use-vehicles";
 
@@ -58,7 +58,7 @@ export function useVersions(ownerId: string, kind: DocumentKind): ListResult<Doc
 
 /** Lists the versions of a document that are still in the queue. */
 export function useQueuedVersions(ownerId: string, kind: DocumentKind): QueueItem[] {
-  return useQueuedTasks("submitDocument").filter(
+  return useUnconfirmedTasks("submitDocument").filter(
     ({ task: { input } }) => input.ownerId === ownerId && input.document.kind === kind,
   );
 }

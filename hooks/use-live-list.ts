@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
+import { PAGE_SIZE } from "@/constants/limits";
 import { useSession } from "@/context/session-context";
 import type { ListSource, LiveList, LiveListState } from "@/services/live/live-lists";
 import { type BookingScope, selectById } from "@/services/live/queries";
@@ -17,6 +18,8 @@ export interface ListResult<Item> extends LoadState {
   isLive: boolean;
   hasFailed: boolean;
   hasMore: boolean;
+  /** True offline for a list whose saved copy may be only its first pages. */
+  isTruncated: boolean;
   loadMore(): void;
 }
 
@@ -66,6 +69,7 @@ export function useLiveList<Name extends ClientCollection>(
     isLive: connection === "live",
     hasFailed: connection === "failed",
     hasMore: hasMore && !isOffline,
+    isTruncated: isOffline && (items?.length ?? 0) >= PAGE_SIZE,
     loadMore: list.loadMore,
     retry: list.restart,
   };

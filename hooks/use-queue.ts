@@ -7,6 +7,7 @@ import type { ErrorDetails } from "@/types/errors";
 import type { NamedTask, QueueItem, QueueTask } from "@/types/queue";
 import { getDraftPath } from "./routes";
 import { type Action, useAction } from "./use-action";
+import { useIsOffline } from "./use-live-list";
 
 export function useQueueItems(): QueueItem[] {
   return useStore(useSession().queue.store, ({ items }) => items);
@@ -25,6 +26,17 @@ export function useAcknowledgedTasks<Name extends QueueTask["name"]>(
     useStore(useSession().queue.store, (state) => state.acknowledgedItems),
     name,
   );
+}
+
+/** The queued tasks, and while the listeners are disconnected also the acknowledged ones. */
+export function useUnconfirmedTasks<Name extends QueueTask["name"]>(
+  name: Name,
+): QueueItem<NamedTask<Name>>[] {
+  const queued = useQueuedTasks(name);
+  const acknowledged = useAcknowledgedTasks(name).filter(
+    ({ id }) => !queued.some((item) => item.id === id),
+  );
+  return useIsOffline() ? [...acknowledged, ...queued] : queued;
 }
 
 /** Returns null once the file is on the server. */

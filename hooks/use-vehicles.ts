@@ -62,12 +62,20 @@ export function useFleetBoard(): FleetBoard {
   }, [searchText]);
 
   const isSearching = urgency === null && tokens.length > 0;
+  const matches = useLiveList(
+    isSearching
+      ? selectVehiclesByPlate(accountId, tokens)
+      : selectVehicles(accountId, urgency ?? undefined),
+  );
+  const isMatch = (vehicle: Vehicle): boolean =>
+    isSearching
+      ? tokens.some((token) => vehicle.searchTokens.includes(token))
+      : vehicle.urgency === urgency;
+  // A search or filter that was never made online is answered from the saved vehicles.
+  const saved = useLiveList(matches.status === "offline" ? selectVehicles(accountId) : null);
   return {
-    vehicles: useLiveList(
-      isSearching
-        ? selectVehiclesByPlate(accountId, tokens)
-        : selectVehicles(accountId, urgency ?? undefined),
-    ),
+    vehicles:
+      matches.status === "offline" ? { ...saved, items: saved.items.filter(isMatch) } : matches,
     urgency,
     searchText,
     toggleUrgency(selected) {

@@ -5,6 +5,7 @@ import type { StoreApi } from "zustand/vanilla";
 import { createI18n } from "@/domain/i18n";
 import type { AppPorts } from "@/types/ports";
 import { type Clock, createClock } from "./clock";
+import { reconnectWithNetwork } from "./live/reconnect";
 import { createNetwork, type Network } from "./network";
 import { loadPreferences, type Preferences } from "./storage/preferences";
 
@@ -24,5 +25,7 @@ export async function openDevice(ports: AppPorts): Promise<Device> {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
   onAuthStateChanged(ports.auth, (user) => preferences.setState({ accountId: user?.uid ?? null }));
-  return { ports, preferences, i18n, clock: createClock(preferences), network: createNetwork() };
+  const network = createNetwork();
+  reconnectWithNetwork(ports.firestore, network);
+  return { ports, preferences, i18n, clock: createClock(preferences), network };
 }

@@ -82,6 +82,7 @@ export function stopSession({ queueRunner, liveLists }: Session): void {
 
 /** Removes a signed-out account's lists, cached files and alerts. Its drafts and queue stay. */
 export async function clearSessionCache(session: Session): Promise<void> {
+  session.queue.clearAcknowledged();
   await Promise.all([
     clearStorage(`${session.accountId}/lists`),
     trimFileCache(session, 0),

@@ -141,8 +141,13 @@ export interface DocumentState {
   daysLeft: number | null;
   /** The first day of approved coverage that starts after a gap. */
   resumesOn: Day | null;
-  /** The latest version's status, when it is undecided or rejected and an older one was approved. */
-  renewalStatus: "under_review" | "rejected" | null;
+  /**
+   * The state of a version sent after an approval. `copy_under_review` is one that ends no later
+   * than the current coverage, so its approval would add no day.
+   */
+  renewalStatus: "under_review" | "copy_under_review" | "rejected" | null;
+  /** The first day of a renewal in review that would leave a gap. */
+  renewalStartsOn: Day | null;
   /** True for an "as per fitness" RC. Its dates mirror the fitness, and it needs no renewal. */
   followsFitness: boolean;
   /** What the owner has to do, or null if nothing is needed from them. */
@@ -154,5 +159,7 @@ export interface OwnedDocument {
   ownerId: string;
   /** The formatted plate or the driver's name. */
   ownerLabel: string;
+  /** Absent for a driver. */
+  plate?: string;
   state: DocumentState;
 }

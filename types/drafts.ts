@@ -52,6 +52,17 @@ export interface CaptureTarget {
   replacedKey: string | null;
 }
 
+export interface PickedFile {
+  uri: string;
+  name: string;
+  rotationDegrees?: number;
+}
+
+export interface PendingImport {
+  target: CaptureTarget;
+  file: PickedFile;
+}
+
 export type CaptureSource = "camera" | "gallery" | "file";
 
 export type DraftSubject =
@@ -70,4 +81,6 @@ export interface Draft {
   fileKeys: Partial<Record<FileSection, string[]>>;
   /** Set while a picker is open, because Android may kill the app behind it. */
   pendingCapture: CaptureTarget | null;
+  /** Picked files that are not converted yet. Absent when there are none. */
+  pendingImports?: PendingImport[];
 }

@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/stack";
 import { VehicleCard } from "@/components/vehicles/vehicle-card";
 import { createNewVehiclePath } from "@/hooks/routes";
 import { useDrafts } from "@/hooks/use-draft";
-import { useQueuedTasks } from "@/hooks/use-queue";
+import { useUnconfirmedTasks } from "@/hooks/use-queue";
 import { useVehicles } from "@/hooks/use-vehicles";
 
 function openNewVehicle(): void {
@@ -20,7 +20,7 @@ function openNewVehicle(): void {
 export default function VehiclesRoute(): ReactNode {
   const { t } = useTranslation();
   const vehicles = useVehicles();
-  const queuedSaves = useQueuedTasks("saveVehicle");
+  const queuedSaves = useUnconfirmedTasks("saveVehicle");
   const drafts = useDrafts().filter(({ subject }) => subject.type === "vehicle");
   const isEmpty =
     vehicles.status === "ready" && vehicles.items.length + queuedSaves.length + drafts.length === 0;

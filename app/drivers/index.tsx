@@ -6,12 +6,12 @@ import { ListScreen } from "@/components/layout/list-screen";
 import { QueueItemCards } from "@/components/sync/queue-item-card";
 import { Button } from "@/components/ui/button";
 import { useDrivers } from "@/hooks/use-drivers";
-import { useQueuedTasks } from "@/hooks/use-queue";
+import { useUnconfirmedTasks } from "@/hooks/use-queue";
 
 export default function DriversRoute(): ReactNode {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const queuedDrivers = useQueuedTasks("addDriver");
+  const queuedDrivers = useUnconfirmedTasks("addDriver");
   return (
     <ListScreen
       title={t("drivers.title")}

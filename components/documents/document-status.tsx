@@ -43,11 +43,12 @@ function describeValidity(
 }
 
 function listNotes(t: TFunction, state: DocumentState): { tone: Tone; text: string }[] {
-  const { status, lastDay, resumesOn, renewalStatus } = state;
+  const { status, lastDay, renewalStatus, renewalStartsOn } = state;
+  const resumesOn = state.resumesOn ?? renewalStartsOn;
   const notes: { tone: Tone; text: string }[] = [];
   if (state.followsFitness) notes.push({ tone: "neutral", text: t("document.followsFitness") });
   if (renewalStatus === "under_review") {
-    const hasDeadline = hasCoverage(state) && lastDay !== null && !state.followsFitness;
+    const hasDeadline = hasCoverage(state) && lastDay !== null && renewalStartsOn === null;
     const deadlineKey =
       state.kind === "licence" ? "document.licenceRenewalDeadline" : "document.renewalDeadline";
     notes.push({
@@ -57,6 +58,8 @@ function listNotes(t: TFunction, state: DocumentState): { tone: Tone; text: stri
         : t("document.renewalInReview"),
     });
   }
+  if (renewalStatus === "copy_under_review")
+    notes.push({ tone: "pending", text: t("document.copyInReview") });
   if (renewalStatus === "rejected" && status !== "revoked") {
     notes.push({
       tone: "danger",

@@ -7,24 +7,15 @@ import { Button } from "@/components/ui/button";
 import { FeatureCard } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
 import { Caption, Heading } from "@/components/ui/text";
+import { getOptionalAction } from "@/domain/document-state";
 import { getDocumentFormPath } from "@/hooks/routes";
 import { useQueuedVersions, useVersions } from "@/hooks/use-document";
-import type { DocumentState, OwnedDocument } from "@/types/documents";
+import type { OwnedDocument } from "@/types/documents";
 import { BookingsAtRisk } from "./bookings-at-risk";
 import { DocumentChip, DocumentValidity } from "./document-status";
 import { OwnerLabel } from "./owner-label";
 import { RejectionNotice } from "./rejection-notice";
 import { VersionCard } from "./version-card";
-
-/** A new version can be sent at any time, even when none is needed. */
-function getOptionalAction({
-  renewalStatus,
-  lastDay,
-  followsFitness,
-}: DocumentState): "resubmit" | "renew" | "replace" {
-  if (renewalStatus === "rejected") return "resubmit";
-  return renewalStatus === null && lastDay !== null && !followsFitness ? "renew" : "replace";
-}
 
 export function DocumentTimeline({ document }: { document: OwnedDocument }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,11 @@ import { AccountContext } from "@/context/account-context";
 import { useIsSignedIn } from "@/context/session-context";
 import { useLiveAlerts } from "@/hooks/use-live-alerts";
 import { useScheduledAlerts } from "@/hooks/use-scheduled-alerts";
-import { useAccountSync, useLanguageSync } from "@/hooks/use-background-sync";
+import {
+  useAccountSync,
+  useAcknowledgementCleanup,
+  useLanguageSync,
+} from "@/hooks/use-background-sync";
 import { useCaptureRecovery } from "@/hooks/use-capture-recovery";
 import { useOnboardingRedirect } from "@/hooks/use-onboarding-redirect";
 import { useBookings } from "@/hooks/use-bookings";
@@ -18,6 +22,7 @@ import { Screen } from "./screen";
 /** The work that continues for a partner or a driver on every screen. */
 function BackgroundTasks(): null {
   useAccountSync();
+  useAcknowledgementCleanup();
   useLanguageSync();
   useLiveAlerts();
   useScheduledAlerts();

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
+import { Note, Notice } from "@/components/ui/notice";
 import { Column } from "@/components/ui/stack";
 import { spacing } from "@/constants/theme";
 import type { ListResult } from "@/hooks/use-live-list";
@@ -26,6 +26,9 @@ export function ListScreen<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding(frame);
+  const truncationNote = list.isTruncated ? (
+    <Note tone="neutral" text={t("load.moreWhenOnline")} />
+  ) : null;
   const header = (
     <Column gap="md" style={styles.spaced}>
       {children}
@@ -44,7 +47,7 @@ export function ListScreen<Item extends { id: string }>({
         renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
         ListHeaderComponent={header}
         ListEmptyComponent={list.status === "ready" ? emptyState : <LoadStatus state={list} />}
-        ListFooterComponent={list.hasMore ? <Skeleton cardCount={1} /> : null}
+        ListFooterComponent={list.hasMore ? <Skeleton cardCount={1} /> : truncationNote}
         onEndReached={list.loadMore}
         // The default keeps the first visible row in place, which hides a new row above it.
         maintainVisibleContentPosition={{ disabled: true }}

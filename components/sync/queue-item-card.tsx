@@ -36,7 +36,7 @@ function RefusalAction({ error: { code, params } }: { error: ErrorDetails }): Re
 }
 
 /** Draws a record that is still in the queue, or one that the server refused, with its reason. */
-export function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
+function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
   const { edit, retry, discard } = useQueueItemActions(item);
   const isTripAction = item.task.name === "recordTripAction";
@@ -65,7 +65,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
           )}
         </Row>
       )}
-      {isRefused && (
+      {(isRefused || item.error?.code === "internal") && (
         <ConfirmButton
           label={t("common.discard")}
           message={t(isTripAction ? "sync.discardTripText" : "sync.discardText")}

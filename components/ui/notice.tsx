@@ -37,6 +37,7 @@ export function Notice({
     <Column
       gap="md"
       role={tone === "danger" ? "alert" : undefined}
+      aria-live="polite"
       style={[styles.notice, { backgroundColor: background }]}
     >
       <Row align="flex-start">

@@ -6,7 +6,7 @@ import type { EpochMs } from "@/types/common";
 import type { BookingRequestInput } from "@/types/contracts/staff";
 import type { Rates } from "@/types/fares";
 import type { Caller, LocalServer } from "../emulator/local-server";
-import { decideWaiting, prepareDocument } from "./listings";
+import { decidePendingVersions, prepareDocument } from "./listings";
 import { SAMPLE_TRIP } from "./sample-trip";
 import { SAMPLE_MARKET_RANGES } from "./market-ranges";
 
@@ -93,7 +93,7 @@ export async function completeTrip(
 }
 
 /** Adds a driver with an approved licence, who accepts the invitation. */
-export async function hireDriver(
+export async function addConfirmedDriver(
   server: LocalServer,
   fleet: Caller,
   phone: string,
@@ -109,7 +109,7 @@ export async function hireDriver(
     phone,
     licence,
   });
-  await decideWaiting(server, fleet, driverId);
+  await decidePendingVersions(server, fleet, driverId);
   const driver = await server.signIn(phone);
   await driver.call("answerInvitation", { partnerId: fleet.id, isAccepted: true });
   return driver;

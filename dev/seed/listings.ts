@@ -109,7 +109,7 @@ export function listVersions(
 }
 
 /** Decides every version of `ownerId` that is in review, or only that of `kind`. */
-export async function decideWaiting(
+export async function decidePendingVersions(
   server: LocalServer,
   partner: Caller,
   ownerId: string,
@@ -153,7 +153,7 @@ export async function registerVerifiedPartner(
     printedExpiryDate: server.getDay(licenceDays),
   });
   await sendDocument(server, partner, partner.id, "pan");
-  await decideWaiting(server, partner, partner.id);
+  await decidePendingVersions(server, partner, partner.id);
   return partner;
 }
 
@@ -205,6 +205,6 @@ export async function addVerifiedVehicle(
   options: VehicleOptions,
 ): Promise<string> {
   const vehicleId = await addVehicle(server, partner, options);
-  await decideWaiting(server, partner, vehicleId);
+  await decidePendingVersions(server, partner, vehicleId);
   return vehicleId;
 }

@@ -6,14 +6,14 @@ import {
   completeTrip,
   createAcceptedBooking,
   enableServices,
-  hireDriver,
+  addConfirmedDriver,
   requestBooking,
   setSampleRanges,
 } from "./bookings";
 import {
   addVehicle,
   addVerifiedVehicle,
-  decideWaiting,
+  decidePendingVersions,
   listVersions,
   registerVerifiedPartner,
   sendDocument,
@@ -148,8 +148,8 @@ async function addUnverifiedVehicles(server: LocalServer, fleet: Caller): Promis
     makeModel: "Hyundai Aura",
     documents: { permit: { pageKeys } },
   });
-  await decideWaiting(server, fleet, rejectedId, REJECTION, "permit");
-  await decideWaiting(server, fleet, rejectedId);
+  await decidePendingVersions(server, fleet, rejectedId, REJECTION, "permit");
+  await decidePendingVersions(server, fleet, rejectedId);
 }
 
 /** Creates a solo owner and a 12-vehicle fleet with documents in every state, dated from today. */
@@ -167,7 +167,7 @@ export async function seedSampleData(server: LocalServer): Promise<void> {
   );
 
   const fleet = await registerVerifiedPartner(server, TEST_LOGINS["Fleet owner"], "fleet");
-  const driver = await hireDriver(server, fleet, TEST_LOGINS["Fleet driver"]);
+  const driver = await addConfirmedDriver(server, fleet, TEST_LOGINS["Fleet driver"]);
   const ids = await addApprovedVehicles(server, fleet, fleetOptions);
   await enableServices(server, fleet, ids.fine);
   await enableServices(server, fleet, ids.urgent);
@@ -177,9 +177,9 @@ export async function seedSampleData(server: LocalServer): Promise<void> {
   await addUnverifiedVehicles(server, fleet);
   await sendDocument(server, fleet, ids.renewing, "insurance", { validFrom: server.getDay(5) });
   await sendDocument(server, fleet, ids.renewalRejected, "permit");
-  await decideWaiting(server, fleet, ids.renewalRejected, REJECTION);
+  await decidePendingVersions(server, fleet, ids.renewalRejected, REJECTION);
   await sendDocument(server, fleet, ids.gap, "insurance", { validFrom: server.getDay(16) });
-  await decideWaiting(server, fleet, ids.gap);
+  await decidePendingVersions(server, fleet, ids.gap);
   const staff = await server.getStaff();
   for (const { id, kind } of await listVersions(server, fleet, ids.revoked)) {
     const decision = {

@@ -5,7 +5,7 @@ import { tripActionSchema } from "@/domain/schemas/trip";
 import {
   applyTripAction,
   getEarliestStartTime,
-  hasSameFigures,
+  matchesRecordedValues,
   isStepRecorded,
 } from "@/domain/trips";
 import type { Account } from "@/types/accounts";
@@ -116,7 +116,7 @@ export const recordTripAction = defineCallable<"recordTripAction">({
       const isSecondTrip = isStepRecorded(booking, "start") && !isParticipant;
       if (
         isSecondTrip ||
-        (isStepRecorded(booking, action.type) && !hasSameFigures(booking, action))
+        (isStepRecorded(booking, action.type) && !matchesRecordedValues(booking, action))
       ) {
         writeBooking(context, recordDuplicate(context, booking, action, caller.id));
       } else if (!isStepRecorded(booking, action.type)) {

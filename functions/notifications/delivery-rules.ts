@@ -26,6 +26,7 @@ export const DELIVERY_RULES: Record<NotificationCode, DeliveryRule> = {
   partner_unverified: { kind: "document", sms: "suspension" },
   plate_lost: { kind: "document" },
   plate_reserved: { kind: "document" },
+  fares_removed: { kind: "account" },
   request_received: { kind: "request", sms: "request" },
   request_expired: { kind: "request", alert: "none" },
   booking_cancelled: { kind: "trip", sms: "cancellation" },

@@ -74,7 +74,7 @@ export async function commitVehicle(
     }),
   ]);
   if (result.vehicle.category !== stored.vehicle.category)
-    await recategorizeOffers(transaction, result.vehicle);
+    await recategorizeOffers(context, result.vehicle);
   if (changedVersionCount > 0 || !isDeepStrictEqual(result.vehicle, stored.vehicle))
     transaction.set("vehicles", id, result.vehicle);
 

@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import pLimit from "p-limit";
 import { FILE_CHUNK_BYTES } from "@/constants/limits";
-import { getChunkRange, listChunkIndexes } from "@/domain/files";
+import { getChunkRange, isThumbnailKey, listChunkIndexes } from "@/domain/files";
 import type { CallFunction } from "@/types/contracts";
 import type { UploadFileChunkInput } from "@/types/contracts/listing";
 import type { FileKind, MediaFile } from "@/types/files";
@@ -21,18 +21,26 @@ export function createMediaStore(
   localFiles: LocalFileStore,
 ): MediaStore {
   const limitDownloads = pLimit(MAX_CONCURRENT_DOWNLOADS);
+  // A scrolled list queues many thumbnails, which must not delay a page that the user opens.
+  const limitThumbnails = pLimit(MAX_CONCURRENT_DOWNLOADS);
   const pendingDownloads = new Map<string, Promise<void>>();
 
+  /** The chunks received before a download failed, which the next attempt continues from. */
+  const receivedChunks = new Map<string, Uint8Array[]>();
+
   async function downloadFile(fileKey: string): Promise<void> {
-    const chunks: Uint8Array[] = [];
-    let chunkCount = 1;
+    const chunks = receivedChunks.get(fileKey) ?? [];
+    receivedChunks.set(fileKey, chunks);
+    const limitConcurrency = isThumbnailKey(fileKey) ? limitThumbnails : limitDownloads;
+    let chunkCount = Infinity;
     while (chunks.length < chunkCount) {
-      const chunk = await limitDownloads(() =>
+      const chunk = await limitConcurrency(() =>
         callFunction("downloadFileChunk", { fileKey, chunkIndex: chunks.length }),
       );
       chunks.push(toByteArray(chunk.base64));
       chunkCount = chunk.chunkCount;
     }
+    receivedChunks.delete(fileKey);
     await localFiles.write({ fileKey, bytes: joinChunks(chunks) });
   }
 

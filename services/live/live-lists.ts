@@ -89,10 +89,20 @@ export function createLiveLists(firestore: Firestore, savedLists: SavedLists): L
   function createList(key: string, source: ListSource<ClientCollection>): LiveList<{ id: string }> {
     return createLiveList(
       savedLists.get<{ id: string }>(key),
-      (observer) =>
-        "key" in source
-          ? listenToRecord(firestore, `${source.collection}/${source.key}`, observer)
-          : listenToQuery(firestore, source, observer),
+      (observer) => {
+        const listener =
+          "key" in source
+            ? listenToRecord(firestore, `${source.collection}/${source.key}`, observer)
+            : listenToQuery(firestore, source, observer);
+        savedLists.pinnedKeys.add(key);
+        return {
+          ...listener,
+          stop() {
+            listener.stop();
+            savedLists.pinnedKeys.delete(key);
+          },
+        };
+      },
       (items) => {
         if (!isClosed) savedLists.set(key, source.collection, items);
       },

@@ -1,13 +1,31 @@
 import pLimit from "p-limit";
 import { getErrorDetails } from "@/domain/app-error";
 import { getFileKeys } from "@/domain/drafts";
-import type { CaptureSource, CaptureTarget, Draft } from "@/types/drafts";
+import type {
+  CaptureSource,
+  CaptureTarget,
+  Draft,
+  PendingImport,
+  PickedFile,
+} from "@/types/drafts";
 import type { FileImport, Session } from "../session";
 import { getSectionRules, importFile } from "./import-file";
-import { type PickedFile, pickFiles, recoverPickedFiles } from "./pickers";
+import { pickFiles, recoverPickedFiles } from "./pickers";
 
 /** One image is decoded at a time, to stay within a cheap phone's memory. */
 const runExclusively = pLimit(1);
+
+/** Does nothing if the draft has been discarded. */
+async function updatePendingImports(
+  { drafts }: Session,
+  draftId: string,
+  change: (imports: PendingImport[]) => PendingImport[],
+): Promise<void> {
+  const draft = drafts.store.getState().drafts[draftId];
+  if (!draft) return;
+  const imports = change(draft.pendingImports ?? []);
+  await drafts.save({ ...draft, pendingImports: imports.length > 0 ? imports : undefined });
+}
 
 /** Imports what `getFiles` returns. It continues after its screen closes, and never rejects. */
 async function importFiles(
@@ -26,10 +44,13 @@ async function importFiles(
     addImport({ ...location, error: getErrorDetails(error) });
 
   async function runImport(file: PickedFile): Promise<void> {
-    const pendingImport = { ...location, error: null };
-    addImport(pendingImport);
+    const conversion = { ...location, error: null };
+    addImport(conversion);
     await runExclusively(() => importFile(session, draft, target, file)).catch(reportError);
-    removeImports((entry) => entry === pendingImport);
+    await updatePendingImports(session, draft.id, (imports) =>
+      imports.filter((entry) => entry.file !== file),
+    );
+    removeImports((entry) => entry === conversion);
     session.ports.fileSystem.releaseUri(file.uri);
   }
 
@@ -56,7 +77,13 @@ export function captureFiles(
   return importFiles(session, draft, target, async () => {
     await setPendingCapture(session, draft, target);
     try {
-      return await pickFiles(source, target.replacedKey ? 1 : freeCount);
+      const files = await pickFiles(source, target.replacedKey ? 1 : freeCount);
+      // Decoding is the peak of memory use, and so the likeliest moment for a kill.
+      await updatePendingImports(session, draft.id, (imports) => [
+        ...imports,
+        ...files.map((file) => ({ target, file })),
+      ]);
+      return files;
     } finally {
       await setPendingCapture(session, draft, null);
     }
@@ -73,6 +100,16 @@ export function resumeCapture(
     await setPendingCapture(session, draft, null);
     return recoverPickedFiles();
   });
+}
+
+/** Converts the files that a kill interrupted. Each is tried only once more, in case it caused the kill. */
+export async function resumeImports(session: Session, draft: Draft): Promise<void> {
+  await updatePendingImports(session, draft.id, () => []);
+  await Promise.all(
+    (draft.pendingImports ?? []).map(({ target, file }) =>
+      importFiles(session, draft, target, async () => [file]),
+    ),
+  );
 }
 
 /** Replaces an image with a copy turned a quarter clockwise. `name` is used in error messages. */

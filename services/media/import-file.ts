@@ -3,13 +3,12 @@ import { MAX_PAGES_PER_DOCUMENT, MAX_PDF_BYTES, MAX_PHOTOS_PER_VEHICLE } from "@
 import { AppError } from "@/domain/app-error";
 import { getFileKeys, setFileKeys } from "@/domain/drafts";
 import { detectExtension, FILE_HEADER_BYTES, getThumbnailKey, isPdfKey } from "@/domain/files";
-import type { CaptureTarget, Draft, FileSection } from "@/types/drafts";
+import type { CaptureTarget, Draft, FileSection, PickedFile } from "@/types/drafts";
 import type { FileKind, MediaFile } from "@/types/files";
 import type { FileSystem } from "@/types/ports";
 import { discardFiles } from "../queue/unsent-work";
 import type { Session } from "../session";
 import { convertImage } from "./image-conversion";
-import type { PickedFile } from "./pickers";
 
 interface PreparedFile extends MediaFile {
   kind: FileKind;

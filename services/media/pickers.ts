@@ -1,14 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { AppError } from "@/domain/app-error";
-import type { CaptureSource } from "@/types/drafts";
+import type { CaptureSource, PickedFile } from "@/types/drafts";
 import type { ErrorCode } from "@/types/errors";
-
-export interface PickedFile {
-  uri: string;
-  name: string;
-  rotationDegrees?: number;
-}
 
 function listPickedImages(result: ImagePicker.ImagePickerResult): PickedFile[] {
   return (result.assets ?? []).map(({ uri, fileName }) => ({

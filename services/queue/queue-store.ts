@@ -6,12 +6,10 @@ import { ignoreError } from "../ignore-error";
 import { draftShape } from "../storage/drafts";
 import { createRecordStorage } from "../storage/record-storage";
 
-const MAX_ACKNOWLEDGED_ITEMS = 30;
-
 export interface QueueState {
   /** Oldest first. */
   items: QueueItem[];
-  /** Recently acknowledged calls, which screens show until a listener delivers their effect. */
+  /** Acknowledged calls, which screens show until a listener delivers their effect. */
   acknowledgedItems: QueueItem[];
   /** The sent fraction of each upload in progress, by file key. */
   uploadProgress: Record<string, number>;
@@ -26,6 +24,7 @@ export interface Queue {
   update(id: string, fields: Partial<Pick<QueueItem, "status" | "error">>): Promise<void>;
   remove(id: string): Promise<void>;
   acknowledge(item: QueueItem): Promise<void>;
+  clearAcknowledged(): void;
 }
 
 const itemShape = v.object({
@@ -50,11 +49,18 @@ function sortItems(items: QueueItem[]): QueueItem[] {
 
 export async function loadQueue(accountId: string): Promise<Queue> {
   const storage = createRecordStorage<QueueItem>(`${accountId}/queue`, itemShape);
-  const { records, unreadableIds } = await storage.load();
+  const acknowledgedStorage = createRecordStorage<QueueItem>(
+    `${accountId}/acknowledged`,
+    itemShape,
+  );
+  const [{ records, unreadableIds }, acknowledged] = await Promise.all([
+    storage.load(),
+    acknowledgedStorage.load(),
+  ]);
   const storedItems = sortItems(Object.values(records));
   const store = createStore<QueueState>(() => ({
     items: storedItems,
-    acknowledgedItems: [],
+    acknowledgedItems: sortItems(Object.values(acknowledged.records)),
     uploadProgress: {},
     unreadableIds,
   }));
@@ -97,10 +103,21 @@ export async function loadQueue(accountId: string): Promise<Queue> {
     async acknowledge(item) {
       if (item.task.name !== "upload") {
         store.setState((state) => ({
-          acknowledgedItems: [...state.acknowledgedItems, item].slice(-MAX_ACKNOWLEDGED_ITEMS),
+          acknowledgedItems: [
+            ...state.acknowledgedItems,
+            { ...item, status: "attempted", error: null },
+          ],
         }));
       }
+      // After a restart offline, the saved booking would otherwise offer this step again.
+      if (item.task.name === "recordTripAction")
+        await acknowledgedStorage.write(item.id, item).catch(ignoreError);
       await remove(item.id);
+    },
+    clearAcknowledged() {
+      for (const { id } of store.getState().acknowledgedItems)
+        acknowledgedStorage.remove(id).catch(ignoreError);
+      store.setState({ acknowledgedItems: [] });
     },
   };
 }

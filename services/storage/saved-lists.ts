@@ -17,6 +17,8 @@ interface SavedList {
 
 /** The last server copy of each list, shown first and while offline. */
 export interface SavedLists {
+  /** The lists in use, which are never evicted. The app cannot open offline without some of them. */
+  pinnedKeys: Set<string>;
   get<Item>(key: string): Item[] | null;
   set(key: string, collection: ClientCollection, items: { id: string }[]): void;
   /** Finds the most recently saved copy of a record in any list. */
@@ -38,6 +40,8 @@ export async function loadSavedLists(accountId: string): Promise<SavedLists> {
   const { records: lists, unreadableIds } = await storage.load();
   for (const key of unreadableIds) storage.remove(key).catch(ignoreError);
 
+  const pinnedKeys = new Set<string>();
+
   function listNewestFirst(): [string, SavedList][] {
     return Object.entries(lists).sort(([, left], [, right]) => right.sequence - left.sequence);
   }
@@ -46,13 +50,14 @@ export async function loadSavedLists(accountId: string): Promise<SavedLists> {
     let characterCount = 0;
     for (const [key, list] of listNewestFirst()) {
       characterCount += list.characterCount;
-      if (characterCount <= MAX_TOTAL_CHARACTERS) continue;
+      if (characterCount <= MAX_TOTAL_CHARACTERS || pinnedKeys.has(key)) continue;
       delete lists[key];
       storage.remove(key).catch(ignoreError);
     }
   }
 
   return {
+    pinnedKeys,
     get: <Item>(key: string) => (lists[key]?.items as Item[] | undefined) ?? null,
     set(key, collection, allItems) {
       const items = allItems.slice(0, MAX_ITEMS_PER_LIST);

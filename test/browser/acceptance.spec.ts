@@ -1,7 +1,7 @@
-import { createAcceptedBooking, hireDriver, requestBooking } from "@/dev/seed/bookings";
+import { createAcceptedBooking, addConfirmedDriver, requestBooking } from "@/dev/seed/bookings";
 import {
   addVehicle,
-  decideWaiting,
+  decidePendingVersions,
   registerPartner,
   registerVerifiedPartner,
   sendDocument,
@@ -61,7 +61,7 @@ test("acceptance 5: toggles are disabled while the RC is under review", async ({
   const partner = await registerVerifiedPartner(server, createPhone(), "solo");
   const vehicleId = await addVehicle(server, partner, { regNumber: createPlate() });
   for (const kind of ["insurance", "fitness", "permit"])
-    await decideWaiting(server, partner, vehicleId, { outcome: "approved" }, kind);
+    await decidePendingVersions(server, partner, vehicleId, { outcome: "approved" }, kind);
   await partner.call("saveOffer", {
     vehicleId,
     rates: { type: "one_way", perKmRate: 14, minKm: 130 },
@@ -145,7 +145,7 @@ test("acceptance 9: a fleet booking cannot start until a driver is assigned", as
   server,
 }) => {
   const { partner, vehicleId } = await createBookablePartner(server, "fleet");
-  await hireDriver(server, partner, createPhone());
+  await addConfirmedDriver(server, partner, createPhone());
   await app.openAs(partner, `/bookings/${await createAcceptedBooking(server, partner, vehicleId)}`);
   await expect(app.getButton("Start trip")).toBeDisabled();
   await app.tapButton("Assign driver");
@@ -201,7 +201,7 @@ test("acceptance 12: a rejected licence shows its reason and returns to review",
 }) => {
   const partner = await registerPartner(server, createPhone(), "solo");
   await sendDocument(server, partner, partner.id, "licence");
-  await decideWaiting(server, partner, partner.id, REJECTION);
+  await decidePendingVersions(server, partner, partner.id, REJECTION);
   await app.openAs(partner, "/documents");
   await app.getText("Driving licence").click();
   await expect(app.getText(REJECTION.reason)).toBeVisible();

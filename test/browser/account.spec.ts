@@ -1,4 +1,4 @@
-import { hireDriver } from "@/dev/seed/bookings";
+import { addConfirmedDriver } from "@/dev/seed/bookings";
 import { registerPartner } from "@/dev/seed/listings";
 import { createPhone } from "../support/identifiers";
 import { AppPage } from "./support/app-page";
@@ -75,7 +75,7 @@ test("a waiting driver joins the fleet that adds them", async ({ app, page, brow
 
 test("a removed driver is out at once", async ({ app, server }) => {
   const fleet = await registerPartner(server, createPhone(), "fleet");
-  const driver = await hireDriver(server, fleet, createPhone());
+  const driver = await addConfirmedDriver(server, fleet, createPhone());
   await app.openAs(driver);
   await expect(app.getHeading("Nothing coming up")).toBeVisible();
   await fleet.call("removeDriver", { driverId: driver.id });
@@ -89,7 +89,11 @@ test("a partner with no vehicles can drive for a fleet, and is a partner again a
   const partner = await registerPartner(server, createPhone(), "solo");
   await app.openAs(partner);
   await expect(app.getHeading("Get verified")).toBeVisible();
-  await hireDriver(server, await registerPartner(server, createPhone(), "fleet"), partner.phone);
+  await addConfirmedDriver(
+    server,
+    await registerPartner(server, createPhone(), "fleet"),
+    partner.phone,
+  );
   await expect(app.getHeading("Trips")).toBeVisible();
   await app.openTab("Settings");
   await app.tapButton("Leave the fleet");

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@/constants/time";
 import { PERMISSION_KEY } from "@/dev/adapters/push-service";
-import { createAcceptedBooking, hireDriver, requestBooking } from "@/dev/seed/bookings";
+import { createAcceptedBooking, addConfirmedDriver, requestBooking } from "@/dev/seed/bookings";
 import { addVerifiedVehicle } from "@/dev/seed/listings";
 import { createPhone, createPlate } from "../support/identifiers";
 import { expect, test } from "./support/fixtures";
@@ -139,7 +139,7 @@ test("an end reading below the start is refused, and an unlikely one is question
 
 test("a fleet driver sees and runs only their own trip", async ({ app, page, server }) => {
   const { partner, vehicleId } = await createBookablePartner(server, "fleet");
-  const driver = await hireDriver(server, partner, createPhone());
+  const driver = await addConfirmedDriver(server, partner, createPhone());
   const bookingId = await createAcceptedBooking(server, partner, vehicleId);
   await createAcceptedBooking(server, partner, vehicleId, { startAt: Date.now() + 2 * DAY_MS });
   await partner.call("assignDriver", { requestId: randomUUID(), bookingId, driverId: driver.id });

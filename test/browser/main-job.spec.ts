@@ -10,7 +10,7 @@ import { expect, test } from "./support/fixtures";
 import { addPage, fillListing } from "./support/listing-steps";
 
 const NAME = "नमूना चालक";
-const PLATE = "DL 01 RTB 1234";
+const PLATE = "DL 1RTB 1234";
 
 test("a new partner lists a vehicle and keeps it verified", async ({ app, page, browser }) => {
   test.setTimeout(300_000);

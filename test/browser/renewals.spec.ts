@@ -1,6 +1,6 @@
 import { SCHEDULED_ALERTS_KEY } from "@/dev/adapters/push-service";
 import {
-  decideWaiting,
+  decidePendingVersions,
   registerVerifiedPartner,
   sendDocument,
   uploadPage,
@@ -54,7 +54,7 @@ test("a rejected renewal leaves the approved document in force", async ({ app, s
   const { partner, vehicleId } = await createExpiringVehicle(server, 20);
   await sendDocument(server, partner, vehicleId, "insurance");
   await app.openAs(partner, `/vehicles/${vehicleId}`);
-  await decideWaiting(server, partner, vehicleId, REJECTION);
+  await decidePendingVersions(server, partner, vehicleId, REJECTION);
   await expect(
     app.getText("The renewal was rejected. The approved paper is still in force."),
   ).toBeVisible();
@@ -71,7 +71,7 @@ test("a gap is shown while typing and after approval", async ({ app, server }) =
   await app.fillFields({ "Valid from (only if it starts later)": app.formatDay(14) });
   await expect(gap).toBeVisible();
   await sendRenewal(app, { "Valid until": app.formatDay(378) });
-  await decideWaiting(server, partner, vehicleId);
+  await decidePendingVersions(server, partner, vehicleId);
   await expect(app.getText(/renewal is under review/)).toBeHidden();
   await expect(gap).toBeVisible();
 });
@@ -86,7 +86,7 @@ test("with two documents lapsed, renewing one leaves the vehicle suspended and n
   await app.openAs(partner, `/vehicles/${vehicleId}`);
   await expect(app.getText(/\(Insurance, Permit expired\)/)).toBeVisible();
   await sendDocument(server, partner, vehicleId, "insurance");
-  await decideWaiting(server, partner, vehicleId);
+  await decidePendingVersions(server, partner, vehicleId);
   await expect(
     app.getText("It cannot take bookings (Permit expired), so renew Permit now."),
   ).toBeVisible();
@@ -97,7 +97,7 @@ test("a rejection of one page needs a retake of only that page", async ({ app, s
   const { partner, vehicleId } = await createPartnerWithVehicle(server);
   const pageKeys = [await uploadPage(partner), await uploadPage(partner)];
   await sendDocument(server, partner, vehicleId, "permit", { pageKeys });
-  await decideWaiting(server, partner, vehicleId, { ...REJECTION, pageIndex: 1 });
+  await decidePendingVersions(server, partner, vehicleId, { ...REJECTION, pageIndex: 1 });
   await app.openAs(partner, `/documents/${vehicleId}/permit`);
   await app.tapButton("Send Permit again");
   await expect(app.getButton("Send for review")).toBeVisible();
@@ -121,9 +121,9 @@ test("the timeline shows each version with its decision, reason and correction",
 }) => {
   const { partner, vehicleId } = await createExpiringVehicle(server, 20);
   await sendDocument(server, partner, vehicleId, "insurance");
-  await decideWaiting(server, partner, vehicleId, REJECTION);
+  await decidePendingVersions(server, partner, vehicleId, REJECTION);
   await sendDocument(server, partner, vehicleId, "insurance");
-  await decideWaiting(server, partner, vehicleId, {
+  await decidePendingVersions(server, partner, vehicleId, {
     outcome: "approved",
     expiryDate: server.getDay(299),
   });
@@ -174,7 +174,7 @@ test("a rejection raises an alert that opens its document", async ({ app, page, 
   await sendDocument(server, partner, vehicleId, "fitness");
   await app.openAs(partner, "/notifications");
   await expect(app.getTestId("notification").first()).toBeVisible();
-  await decideWaiting(server, partner, vehicleId, REJECTION);
+  await decidePendingVersions(server, partner, vehicleId, REJECTION);
   await app.getTestId("alert").click();
   await expect(page).toHaveURL(`/documents/${vehicleId}/fitness`);
 });

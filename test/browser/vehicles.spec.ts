@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createAcceptedBooking } from "@/dev/seed/bookings";
-import { addVehicle, addVerifiedVehicle, decideWaiting } from "@/dev/seed/listings";
+import { addVehicle, addVerifiedVehicle, decidePendingVersions } from "@/dev/seed/listings";
 import { formatPlate } from "@/domain/plate";
 import { createPlate } from "../support/identifiers";
 import { openDesk } from "./support/desk-page";
@@ -93,7 +93,7 @@ test("an edit of verified details takes effect when the RC is approved again", a
     app.getText("These changes take effect when the RC is approved again."),
   ).toBeVisible();
   await expect(app.getHeading("Maruti Dzire")).toBeVisible();
-  await decideWaiting(server, partner, vehicleId);
+  await decidePendingVersions(server, partner, vehicleId);
   await expect(app.getHeading("Maruti Tour S")).toBeVisible();
 });
 
@@ -136,4 +136,15 @@ test("a buyer keeps the refused listing, disputes the plate, and saves once staf
   await page.goto("/vehicles");
   await app.tapButton("Try again");
   await expect(app.getTestId("vehicle-card")).toContainText(formatPlate(plate));
+});
+
+test("the board searches its saved vehicles offline", async ({ app, server }) => {
+  const { partner, plate } = await createPartnerWithVehicle(server);
+  await app.openAs(partner, "/vehicles/board");
+  await expect(app.getTestId("board-row")).toBeVisible();
+  await app.setOffline(true);
+  await app.fillFields({ "Search by plate or last digits": "ZZ" });
+  await expect(app.getHeading("No vehicles here")).toBeVisible();
+  await app.fillFields({ "Search by plate or last digits": plate.slice(-5) });
+  await expect(app.getTestId("board-row")).toBeVisible();
 });

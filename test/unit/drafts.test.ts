@@ -68,6 +68,13 @@ describe("a vehicle draft", () => {
     });
   });
 
+  test("with an exemption claim and no RC names the RC step", () => {
+    const permit = { ...BLANK_DOCUMENT_VALUES, validityBasis: "permit_exempt" };
+    expect(parseVehicleDraft({ ...draft, forms: { ...draft.forms, permit } }, TODAY)).toEqual({
+      invalidStep: "rc",
+    });
+  });
+
   test("with a partly entered document names that step", () => {
     expect(parseVehicleDraft(setFileKeys(draft, "permit", ["page.jpg"]), TODAY)).toEqual({
       invalidStep: "permit",

@@ -59,3 +59,7 @@ describe("search tokens", () => {
     expect(isFoundBy("KA01AB1234", searchText)).toBe(false);
   });
 });
+
+test("a Delhi plate is shown without the district's zero", () => {
+  expect(formatPlate("DL01RTB1234")).toBe("DL 1RTB 1234");
+});

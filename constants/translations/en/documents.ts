@@ -6,6 +6,7 @@ export const document = {
   noExpiry: "It does not expire.",
   approved: "Checked by our team.",
   followsFitness: "As per fitness: valid as long as the fitness certificate.",
+  copyInReview: "A new copy is under review.",
   renewalInReview: "The renewal is under review.",
   renewalDeadline:
     "The renewal is under review. Bookings stop on {{date, day}} unless it is approved.",

@@ -36,6 +36,7 @@ export const time = {
 export const load = {
   offlineTitle: "Not on this phone yet",
   offlineText: "This will load by itself when you are back online.",
+  moreWhenOnline: "There may be more, which will load when you are online.",
   missingTitle: "Not found",
   failedTitle: "Could not load",
   staleText: "This list could not be refreshed. You are seeing its saved copy.",

@@ -22,6 +22,8 @@ export const notificationTexts = {
     "You are no longer verified, so your vehicles get no new bookings. Send your paper again.",
   plate_lost: "{{plate, plate}} is no longer listed under you. Call support if it is yours.",
   plate_reserved: "{{plate, plate}} is now kept for you. Save the vehicle within 14 days.",
+  fares_removed:
+    "{{plate, plate}} changed category, and its old fares are outside the new market ranges. Set them again.",
   request_received:
     "New request for {{plate, plate}} on {{startAt, dateTime}}: {{amount, rupees}}.",
   request_expired: "The request for {{plate, plate}} on {{startAt, dateTime}} expired unanswered.",

@@ -105,5 +105,9 @@ export const board = {
     in_review: "In review",
     fine: "Fine",
   },
-  renewals: { under_review: "Renewal sent", rejected: "Renewal rejected" },
+  renewals: {
+    copy_under_review: "Copy sent",
+    under_review: "Renewal sent",
+    rejected: "Renewal rejected",
+  },
 };

@@ -6,6 +6,7 @@ export const document = {
   noExpiry: "इसकी मियाद ख़त्म नहीं होती।",
   approved: "हमारी टीम ने जाँच लिया है।",
   followsFitness: "फ़िटनेस के अनुसार: जब तक फ़िटनेस चालू है, यह भी मान्य है।",
+  copyInReview: "नई कॉपी जाँच में है।",
   renewalInReview: "नया कागज़ जाँच में है।",
   renewalDeadline: "नया कागज़ जाँच में है। मंज़ूर न हुआ तो {{date, day}} से बुकिंग रुक जाएँगी।",
   licenceRenewalDeadline:

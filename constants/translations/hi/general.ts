@@ -36,6 +36,7 @@ export const time = {
 export const load = {
   offlineTitle: "अभी इस फ़ोन में नहीं है",
   offlineText: "ऑनलाइन होते ही यह अपने आप लोड हो जाएगा।",
+  moreWhenOnline: "और भी हो सकते हैं, जो ऑनलाइन होने पर दिखेंगे।",
   missingTitle: "नहीं मिला",
   failedTitle: "लोड नहीं हो पाया",
   staleText: "यह सूची ताज़ा नहीं हो पाई। आप इसकी सेव की हुई कॉपी देख रहे हैं।",

@@ -20,6 +20,8 @@ export const notificationTexts = {
     "आपका सत्यापन हट गया है, इसलिए आपकी गाड़ियों को नई बुकिंग नहीं मिलेंगी। अपना कागज़ दोबारा भेजें।",
   plate_lost: "{{plate, plate}} अब इस ऐप में आपके खाते में नहीं है। अगर यह आपकी है तो सहायता टीम को कॉल करें।",
   plate_reserved: "{{plate, plate}} अब आपके लिए रखी गई है। 14 दिन के अंदर गाड़ी सेव करें।",
+  fares_removed:
+    "{{plate, plate}} की श्रेणी बदल गई है, और पुराना किराया नई बाज़ार दर से बाहर है। किराया दोबारा तय करें।",
   request_received:
     "{{plate, plate}} के लिए {{startAt, dateTime}} की नई रिक्वेस्ट: {{amount, rupees}}।",
   request_expired:

@@ -94,5 +94,5 @@ export const board = {
   daysLeft_one: "{{count}} दिन",
   daysLeft_other: "{{count}} दिन",
   filters: { action_needed: "काम बाकी", expiring: "जल्द ख़त्म", in_review: "जाँच में", fine: "सब ठीक" },
-  renewals: { under_review: "नया भेजा", rejected: "नया नामंज़ूर" },
+  renewals: { copy_under_review: "कॉपी भेजी", under_review: "नया भेजा", rejected: "नया नामंज़ूर" },
 };

@@ -68,6 +68,19 @@ describe("the release MediaStore", () => {
       input.chunkIndex === chunkIndex ? dropConnection() : handle();
   }
 
+  test("a failed download continues at the missing chunk", async () => {
+    const { media, localFiles } = await startSession();
+    await media.put(file, "document");
+    await localFiles.remove(FILE_KEY);
+    dropChunk(2);
+    await expect(media.get(FILE_KEY)).rejects.toMatchObject({ code: "network" });
+    dropChunk(null);
+    expect(file.bytes.equals(await new File(await media.get(FILE_KEY)).bytes())).toBe(true);
+    expect(listRequests("downloadFileChunk").map(({ input }) => input.chunkIndex)).toEqual([
+      0, 1, 2, 2, 3,
+    ]);
+  });
+
   test("resumes an upload with its last chunk and then only the missing ones", async () => {
     const { media } = await startSession();
     dropChunk(2);

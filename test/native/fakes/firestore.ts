@@ -95,3 +95,5 @@ export const orderBy = (...order) => ({ order });
 export const startAfter = (cursor) => ({ cursor });
 export const limit = (count) => ({ count });
 export const snapshotEqual = (left, right) => left.data() === right.data();
+export const disableNetwork = async () => {};
+export const enableNetwork = jest.fn();

@@ -2,7 +2,7 @@ import { Paths } from "expo-file-system";
 import { MAX_IMAGE_BYTES, MAX_PDF_BYTES, MAX_THUMBNAIL_BYTES } from "@/constants/limits";
 import { getFileKeys } from "@/domain/drafts";
 import { getThumbnailKey } from "@/domain/files";
-import { resumeCapture, rotateFile } from "@/services/media/capture";
+import { resumeCapture, resumeImports, rotateFile } from "@/services/media/capture";
 import { discardDraft } from "@/services/queue/unsent-work";
 import { server } from "../fakes/functions-server";
 import { images, writeImageFile } from "../fakes/images";
@@ -174,4 +174,27 @@ describe("after Android kills the app behind the camera", () => {
     await restartAndResume();
     expect(listDrafts(session)).toEqual([DRAFT]);
   });
+});
+
+test("a picked photo is converted after a kill during its conversion", async () => {
+  const pendingImports = [
+    {
+      target: { section: "rc", replacedKey: null },
+      file: { uri: writeImageFile(), name: "photo.jpg" },
+    },
+  ];
+  await session.drafts.save({ ...DRAFT, pendingImports });
+  session = await restartSession(session);
+  await resumeImports(session, listDrafts(session)[0]);
+  expect(listDrafts(session)).toEqual([{ ...DRAFT, fileKeys: { rc: [expect.any(String)] } }]);
+});
+
+test("a picked photo is recorded in the draft before its conversion", async () => {
+  const recordedUris = new Set();
+  session.drafts.store.subscribe(({ drafts }) =>
+    recordedUris.add(drafts[DRAFT.id].pendingImports?.[0].file.uri),
+  );
+  const uri = writeImageFile();
+  await takePhoto(session, "rc", uri);
+  expect(recordedUris).toContain(uri);
 });

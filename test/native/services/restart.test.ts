@@ -105,3 +105,14 @@ test("a task queued after a restart stays behind the older ones", async () => {
   );
   expect(bookingIds).toEqual([...Array(3).fill("booking-1"), ...Array(3).fill("booking-2")]);
 });
+
+test("acknowledged trip actions outlive a restart, until they are cleared", async () => {
+  await queueTrip(session);
+  setConnected(true);
+  await advanceTime();
+  session = await restartSession(session);
+  expect(session.queue.store.getState().acknowledgedItems).toHaveLength(3);
+  session.queue.clearAcknowledged();
+  session = await restartSession(session);
+  expect(session.queue.store.getState().acknowledgedItems).toEqual([]);
+});

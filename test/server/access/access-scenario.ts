@@ -1,4 +1,4 @@
-import { hireDriver, requestBooking } from "@/dev/seed/bookings";
+import { addConfirmedDriver, requestBooking } from "@/dev/seed/bookings";
 import { registerPartner, sendDocument } from "@/dev/seed/listings";
 import { createPhone } from "../../support/identifiers";
 import { callWithRequestId, setUpBooking } from "../support/scenarios";
@@ -28,9 +28,9 @@ export async function setUpAccessScenario() {
     noRole: await server.signIn(createPhone()),
     owner,
     otherPartner: await registerPartner(server, createPhone(), "fleet"),
-    assignedDriver: await hireDriver(server, owner, createPhone()),
-    otherDriver: await hireDriver(server, owner, createPhone()),
-    removedDriver: await hireDriver(server, owner, createPhone()),
+    assignedDriver: await addConfirmedDriver(server, owner, createPhone()),
+    otherDriver: await addConfirmedDriver(server, owner, createPhone()),
+    removedDriver: await addConfirmedDriver(server, owner, createPhone()),
     deletedAccount: await registerPartner(server, createPhone(), "solo"),
     staff: await server.getStaff(),
   };

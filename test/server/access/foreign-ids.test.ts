@@ -1,4 +1,4 @@
-import { hireDriver } from "@/dev/seed/bookings";
+import { addConfirmedDriver } from "@/dev/seed/bookings";
 import {
   addVehicle,
   prepareDocument,
@@ -58,7 +58,7 @@ test("another partner's vehicle id cannot name a new vehicle", async () => {
 });
 
 test("another fleet's driver cannot be assigned", async () => {
-  const { id: driverId } = await hireDriver(server, otherPartner, createPhone());
+  const { id: driverId } = await addConfirmedDriver(server, otherPartner, createPhone());
   const call = callWithRequestId(partner, "assignDriver", { bookingId, driverId });
   expect(await getOutcome(call)).toBe("not_found");
 });

@@ -1,6 +1,11 @@
 import { DAY_MS } from "@/constants/time";
-import { createAcceptedBooking, hireDriver } from "@/dev/seed/bookings";
-import { addVehicle, decideWaiting, prepareDocument, registerPartner } from "@/dev/seed/listings";
+import { createAcceptedBooking, addConfirmedDriver } from "@/dev/seed/bookings";
+import {
+  addVehicle,
+  decidePendingVersions,
+  prepareDocument,
+  registerPartner,
+} from "@/dev/seed/listings";
 import { createPhone, createPlate } from "../../support/identifiers";
 import { createList, getOutcome } from "../support/outcomes";
 import { callWithRequestId, recordTripAction, setUpAssignedBooking } from "../support/scenarios";
@@ -123,7 +128,7 @@ describe("assignDriver", () => {
   test("needs an approved licence, but no sign-in", async () => {
     const driverId = await inviteDriver(PHONE);
     expect(await getOutcome(assignDriver(driverId))).toBe("licence_not_valid");
-    await decideWaiting(server, partner, driverId);
+    await decidePendingVersions(server, partner, driverId);
     await assignDriver(driverId);
     expect(await server.flushSms("assignment")).toContainEqual(
       expect.objectContaining({ phone: PHONE }),
@@ -131,7 +136,7 @@ describe("assignDriver", () => {
   });
 
   test("refuses a lapsed licence, without the job", async () => {
-    const lapsingDriver = await hireDriver(server, partner, PHONE, "Sample Driver", 0);
+    const lapsingDriver = await addConfirmedDriver(server, partner, PHONE, "Sample Driver", 0);
     const laterId = await createAcceptedBooking(server, partner, scenario.vehicleId, {
       startAt: server.getNow() + 2 * DAY_MS,
     });

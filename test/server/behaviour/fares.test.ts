@@ -1,6 +1,6 @@
 import { DAY_MS } from "@/constants/time";
 import { createAcceptedBooking, requestBooking } from "@/dev/seed/bookings";
-import { addVehicle, decideWaiting } from "@/dev/seed/listings";
+import { addVehicle, decidePendingVersions } from "@/dev/seed/listings";
 import { getOutcome } from "../support/outcomes";
 import {
   createEdit,
@@ -132,11 +132,12 @@ describe("a bookable vehicle", () => {
       "saveVehicle",
       createEdit(await getVehicle(), { details: { category: "muv" } }),
     );
-    await decideWaiting(server, partner, vehicleId);
+    await decidePendingVersions(server, partner, vehicleId);
     // ₹14 a km is below the one-way range of an MUV.
     expect(await server.listRecords("serviceOffers")).toMatchObject([
       { type: "hourly", category: "muv", enabled: true },
       { type: "round_trip", category: "muv", enabled: true },
     ]);
+    expect(await server.listRecords("notifications", { code: "fares_removed" })).toHaveLength(1);
   });
 });

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
-import { createAcceptedBooking, hireDriver } from "@/dev/seed/bookings";
+import { createAcceptedBooking, addConfirmedDriver } from "@/dev/seed/bookings";
 import { createPhone } from "../../support/identifiers";
 import { getOutcome } from "../support/outcomes";
 import {
@@ -19,7 +19,7 @@ let scenario, server, partner, driver, secondDriver, vehicleId, bookingId, getBo
 shareScenario(async () => {
   scenario = await setUpAssignedBooking();
   ({ server, partner, driver, vehicleId, bookingId, getBooking } = scenario);
-  secondDriver = await hireDriver(server, partner, createPhone());
+  secondDriver = await addConfirmedDriver(server, partner, createPhone());
   server.advanceClock(10 * MINUTE_MS);
   return server;
 });

@@ -1,4 +1,4 @@
-import { addVerifiedVehicle, decideWaiting, sendDocument } from "@/dev/seed/listings";
+import { addVerifiedVehicle, decidePendingVersions, sendDocument } from "@/dev/seed/listings";
 import {
   APPROVAL,
   decideDocument,
@@ -160,7 +160,7 @@ describe("a vehicle whose insurance ends on 10 March", () => {
   test("stays verified beside a waiting and then a rejected renewal", async () => {
     await sendDocument(server, partner, vehicleId, "insurance");
     expect(await getVehicle()).toMatchObject({ status: "verified", urgency: "in_review" });
-    await decideWaiting(server, partner, vehicleId, REJECTION);
+    await decidePendingVersions(server, partner, vehicleId, REJECTION);
     expect(await getVehicle()).toMatchObject({ status: "verified", urgency: "action_needed" });
   });
 

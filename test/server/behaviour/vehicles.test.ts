@@ -2,7 +2,7 @@ import { requestBooking } from "@/dev/seed/bookings";
 import {
   addVehicle,
   addVerifiedVehicle,
-  decideWaiting,
+  decidePendingVersions,
   prepareVehicle,
   uploadPhoto,
 } from "@/dev/seed/listings";
@@ -116,14 +116,14 @@ describe("saveVehicle", () => {
       status: "verified",
       pendingDetails: { seats: 5 },
     });
-    await decideWaiting(server, partner, vehicleId);
+    await decidePendingVersions(server, partner, vehicleId);
     expect(await getVehicle(vehicleId)).toMatchObject({ seats: 5, pendingDetails: null });
   });
 
   test("keeps the approved details when an edit is rejected", async () => {
     const vehicleId = await addVerifiedVehicle(server, partner, { regNumber: createPlate() });
     await editVehicle(vehicleId, { details: { seats: 5 } });
-    await decideWaiting(server, partner, vehicleId, REJECTION);
+    await decidePendingVersions(server, partner, vehicleId, REJECTION);
     expect(await getVehicle(vehicleId)).toMatchObject({ seats: 4, status: "verified" });
   });
 

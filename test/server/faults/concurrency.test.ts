@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@/constants/time";
 import {
   createAcceptedBooking,
   enableServices,
-  hireDriver,
+  addConfirmedDriver,
   requestBooking,
 } from "@/dev/seed/bookings";
 import {
@@ -95,7 +95,7 @@ describe("two phones on one account", () => {
     const secondVehicleId = await addVerifiedVehicle(server, partner, { regNumber: createPlate() });
     await enableServices(server, partner, secondVehicleId);
     const bookingIds = [bookingId, await createAcceptedBooking(server, partner, secondVehicleId)];
-    const { id: driverId } = await hireDriver(server, partner, createPhone());
+    const { id: driverId } = await addConfirmedDriver(server, partner, createPhone());
 
     const outcomes = await countConcurrentOutcomes(bookingIds, (id) =>
       callWithRequestId(partner, "assignDriver", { bookingId: id, driverId }),

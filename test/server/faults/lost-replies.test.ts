@@ -2,12 +2,12 @@ import { DAY_MS, SECOND_MS } from "@/constants/time";
 import {
   completeTrip,
   createAcceptedBooking,
-  hireDriver,
+  addConfirmedDriver,
   requestBooking,
 } from "@/dev/seed/bookings";
 import {
   addVehicle,
-  decideWaiting,
+  decidePendingVersions,
   prepareDocument,
   prepareVehicle,
   registerVerifiedPartner,
@@ -64,9 +64,9 @@ async function runListing(prepareServer) {
   prepareServer(server);
   const partner = await registerVerifiedPartner(server, createPhone(), "solo");
   const vehicleId = await addVehicle(server, partner, { regNumber: PLATE });
-  await decideWaiting(server, partner, vehicleId, REJECTION, "permit");
+  await decidePendingVersions(server, partner, vehicleId, REJECTION, "permit");
   await sendDocument(server, partner, vehicleId, "permit");
-  await decideWaiting(server, partner, vehicleId, {
+  await decidePendingVersions(server, partner, vehicleId, {
     outcome: "approved",
     expiryDate: "2028-01-01",
   });
@@ -83,7 +83,7 @@ async function runTrips(prepareServer) {
   const { server, partner, vehicleId } = await setUpBookableVehicle({ type: "fleet" });
   prepareServer(server);
   const owner = await server.signIn(partner.phone);
-  const driver = await hireDriver(server, owner, createPhone());
+  const driver = await addConfirmedDriver(server, owner, createPhone());
   const bookingId = await createAcceptedBooking(server, owner, vehicleId);
   await callWithRequestId(owner, "assignDriver", { bookingId, driverId: driver.id });
   await completeTrip(driver, bookingId, server.getNow());

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { createAcceptedBooking, enableServices, hireDriver } from "@/dev/seed/bookings";
+import { createAcceptedBooking, enableServices, addConfirmedDriver } from "@/dev/seed/bookings";
 import {
   addVehicle,
-  decideWaiting,
+  decidePendingVersions,
   registerPartner,
   registerVerifiedPartner,
   sendDocument,
@@ -37,7 +37,7 @@ export async function setUpVehicle({ documents, ...partnerOptions } = {}) {
 
 export async function setUpVerifiedVehicle(options) {
   const scenario = await setUpVehicle(options);
-  await decideWaiting(scenario.server, scenario.partner, scenario.vehicleId);
+  await decidePendingVersions(scenario.server, scenario.partner, scenario.vehicleId);
   return scenario;
 }
 
@@ -65,7 +65,7 @@ export async function setUpBooking({ trip, ...options } = {}) {
 export async function setUpAssignedBooking(options) {
   const scenario = await setUpBooking({ ...options, type: "fleet" });
   const { server, partner, bookingId } = scenario;
-  const driver = await hireDriver(server, partner, createPhone());
+  const driver = await addConfirmedDriver(server, partner, createPhone());
   await callWithRequestId(partner, "assignDriver", { bookingId, driverId: driver.id });
   return { ...scenario, driver };
 }
