@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
 import type { Driver } from "@/types/accounts";
 import type { Booking, BookingPhase, BookingStatus } from "@/types/bookings";
-import type { Day, EpochMs } from "@/types/common";
+import type { EpochMs } from "@/types/common";
 import type { BookingRequestInput, TripPlan } from "@/types/contracts/staff";
 import type { Rates } from "@/types/fares";
 import type { Vehicle } from "@/types/vehicles";

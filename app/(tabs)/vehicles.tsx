@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListScreen } from "@/components/layout/list-screen";
 import { DraftCard } from "@/components/sync/draft-card";
@@ -21,6 +21,7 @@ export default function VehiclesRoute(): ReactNode {
   const { t } = useTranslation();
   const vehicles = useVehicles();
   const queuedSaves = useUnconfirmedTasks("saveVehicle");
+  const [lastSeenIndex, setLastSeenIndex] = useState(0);
   const drafts = useDrafts().filter(({ subject }) => subject.type === "vehicle");
   const isEmpty =
     vehicles.status === "ready" && vehicles.items.length + queuedSaves.length + drafts.length === 0;
@@ -34,7 +35,10 @@ export default function VehiclesRoute(): ReactNode {
       title={t("vehicles.title")}
       level="tab"
       list={vehicles}
-      renderItem={(vehicle) => <VehicleCard vehicle={vehicle} />}
+      renderItem={(vehicle, index) => (
+        <VehicleCard vehicle={vehicle} loadsPhoto={index <= lastSeenIndex} />
+      )}
+      onLastVisibleIndexChange={(index) => setLastSeenIndex((current) => Math.max(current, index))}
       emptyState={isEmpty ? emptyState : null}
     >
       {!isEmpty && (

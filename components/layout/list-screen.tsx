@@ -12,15 +12,20 @@ import { type FrameProps, ScreenFrame, useBottomPadding } from "./screen";
 
 interface Props<Item> extends FrameProps {
   list: ListResult<Item>;
-  renderItem(item: Item): ReactElement;
+  renderItem(item: Item, index: number): ReactElement;
   emptyState: ReactElement | null;
+  onLastVisibleIndexChange?(index: number): void;
 }
+
+/** The default `minimumViewTime` of 250 ms would be a visible delay. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 50, itemVisiblePercentThreshold: 1 };
 
 /** A screen with a paged, recycled list. Its children scroll above the list. */
 export function ListScreen<Item extends { id: string }>({
   list,
   renderItem,
   emptyState,
+  onLastVisibleIndexChange,
   children,
   ...frame
 }: Props<Item>): ReactNode {
@@ -44,11 +49,17 @@ export function ListScreen<Item extends { id: string }>({
       <FlashList
         data={list.items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
+        renderItem={({ item, index }) => (
+          <View style={styles.spaced}>{renderItem(item, index)}</View>
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={list.status === "ready" ? emptyState : <LoadStatus state={list} />}
         ListFooterComponent={list.hasMore ? <Skeleton cardCount={1} /> : truncationNote}
         onEndReached={list.loadMore}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          onLastVisibleIndexChange?.(viewableItems.at(-1)?.index ?? 0)
+        }
         // The default keeps the first visible row in place, which hides a new row above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { DOCUMENT_TONES } from "@/components/documents/document-status";
 import { describeDayCount } from "@/components/ui/relative-day";
 import { MediaImage } from "@/components/media/media-image";
@@ -33,15 +33,23 @@ function NextEvent({ state }: { state: VehicleState }): ReactNode {
   );
 }
 
-export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
+interface VehicleCardProps {
+  vehicle: Vehicle;
+  /** False for a row that the list renders ahead of the scroll position. */
+  loadsPhoto: boolean;
+}
+
+export function VehicleCard({ vehicle, loadsPhoto }: VehicleCardProps): ReactNode {
   const { t } = useTranslation();
   const state = getVehicleState(vehicle, useToday());
   const [photoKey] = vehicle.photoKeys;
   return (
     <Card testID="vehicle-card" onPress={() => router.navigate(`/vehicles/${vehicle.id}`)}>
       <Row gap="md">
-        {photoKey !== undefined && (
+        {photoKey !== undefined && loadsPhoto ? (
           <MediaImage fileKey={getThumbnailKey(photoKey)} style={styles.photo} />
+        ) : (
+          <View style={styles.photo} />
         )}
         <Column fills gap="xs">
           <Plate plate={vehicle.regNumber} />
