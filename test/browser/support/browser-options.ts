@@ -1,8 +1,11 @@
 import { execSync } from "node:child_process";
 import { APP_URL } from "@/dev/emulator/addresses";
 
+// The headless shell comes first, because it opens a page much faster than the full browser.
+const BROWSER_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+
 function findChromium() {
-  return execSync("command -v chromium || command -v chromium-browser || command -v google-chrome")
+  return execSync(BROWSER_NAMES.map((name) => `command -v ${name}`).join(" || "))
     .toString()
     .trim();
 }
