@@ -52,7 +52,8 @@ export async function checkScreen(page, name) {
   // Axe is slow, and the markup is the same in every language.
   if (name.startsWith("en-"))
     expect.soft(await listSeriousFindings(page), `axe findings on ${name}`).toEqual([]);
-  expect.soft(await page.evaluate(listClippedText), `clipped text on ${name}`).toEqual([]);
+  // A list lays its rows out again a moment after the resize.
+  await expect.poll(() => page.evaluate(listClippedText), `clipped text on ${name}`).toEqual([]);
   await saveScreenshot(page, `narrow/${name}`);
   await page.setViewportSize(phoneOptions.viewport);
 }

@@ -1,0 +1,53 @@
+/** Reads the messages of one request of Firestore's WebChannel transport. */
+function parseMessages(request) {
+  const fields = [...new URLSearchParams(request.postData() ?? "")];
+  return fields.filter(([name]) => name.endsWith("__data__")).map(([, json]) => JSON.parse(json));
+}
+
+/** Sends the messages with which the SDK would have unsubscribed the session's open listeners. */
+async function removeTargets({ url, requestNumber, messages }) {
+  const removedIds = messages.map(({ removeTarget }) => removeTarget);
+  const removals = messages
+    .filter(({ addTarget }) => addTarget && !removedIds.includes(addTarget.targetId))
+    .map(({ database, addTarget }, index) => [
+      `req${index}___data__`,
+      JSON.stringify({ database, removeTarget: addTarget.targetId }),
+    ]);
+  if (!url || removals.length === 0) return;
+  const query = new URLSearchParams({
+    VER: 8,
+    SID: url.searchParams.get("SID"),
+    RID: requestNumber + 1,
+    AID: url.searchParams.get("AID"),
+  });
+  await fetch(`${url.origin}${url.pathname}?${query}`, {
+    method: "POST",
+    body: new URLSearchParams([["count", removals.length], ["ofs", messages.length], ...removals]),
+    signal: AbortSignal.timeout(2000),
+  });
+}
+
+/**
+ * The Firestore emulator keeps the listeners of a closed page and runs their queries at every
+ * write, which slows each later test. This removes them when `page` reloads, and returns a function
+ * that removes the rest. A failure costs only time.
+ */
+export function trackListenSessions(page) {
+  const sessions = [];
+  const removeListeners = () => Promise.allSettled(sessions.splice(0).map(removeTargets));
+
+  page.on("request", (request) => {
+    if (request.isNavigationRequest()) void removeListeners();
+    const url = new URL(request.url());
+    if (!url.pathname.endsWith("/Listen/channel")) return;
+    if (!url.searchParams.has("SID")) sessions.push({ messages: [] });
+    const session = sessions.at(-1);
+    if (!session) return;
+    if (url.searchParams.has("SID")) session.url = url;
+    const requestNumber = Number(url.searchParams.get("RID"));
+    if (request.method() !== "POST" || requestNumber === session.requestNumber) return;
+    session.requestNumber = requestNumber;
+    session.messages.push(...parseMessages(request));
+  });
+  return removeListeners;
+}
