@@ -70,18 +70,21 @@ function getUncoveredStatus(
   return "rejected";
 }
 
-function extendsCoverage({ expiryDate }: CoveragePeriod, coverageEnd: Day | null): boolean {
-  return coverageEnd === null || (expiryDate ?? UNLIMITED_DAY) > coverageEnd;
+function extendsCoverage(period: CoveragePeriod, coverageEnd: Day | null, today: Day): boolean {
+  return coverageEnd === null
+    ? !hasEnded(period, today)
+    : (period.expiryDate ?? UNLIMITED_DAY) > coverageEnd;
 }
 
 function getRenewalStatus(
   { periods, latest }: DocumentSummary,
   coverageEnd: Day | null,
+  today: Day,
 ): DocumentState["renewalStatus"] {
   if (!latest || periods.length === 0) return null;
   if (isRejectedOrRevoked(latest.status)) return "rejected";
   if (!isUndecided(latest.status)) return null;
-  return extendsCoverage(latest, coverageEnd) ? "under_review" : "copy_under_review";
+  return extendsCoverage(latest, coverageEnd, today) ? "under_review" : "copy_under_review";
 }
 
 function findLateRenewalStart(
@@ -98,12 +101,14 @@ function getAction(
   status: DocumentState["status"],
   summary: DocumentSummary,
   coverageEnd: Day | null,
+  today: Day,
 ): DocumentState["action"] {
   const { latest } = summary;
   if (!latest) return "submit";
-  if (isRejectedOrRevoked(latest.status) && extendsCoverage(latest, coverageEnd)) return "resubmit";
+  const isNeeded = coverageEnd === null || extendsCoverage(latest, coverageEnd, today);
+  if (isRejectedOrRevoked(latest.status) && isNeeded) return "resubmit";
   if (status === "valid") return null;
-  if (!isUndecided(latest.status)) return "renew";
+  if (!isUndecided(latest.status) || hasEnded(latest, today)) return "renew";
   // A version in review helps only if it would continue the coverage without a gap.
   return coverageEnd !== null && !hasCoverageIfApproved(summary, addDays(coverageEnd, 1))
     ? "renew"
@@ -132,10 +137,10 @@ export function getDocumentState(
     lastDay,
     daysLeft,
     resumesOn: findEarliestDay(laterStartDays),
-    renewalStatus: getRenewalStatus(summary, coverageEnd),
+    renewalStatus: getRenewalStatus(summary, coverageEnd, today),
     renewalStartsOn: findLateRenewalStart(summary, coverageEnd, today),
     followsFitness: false,
-    action: getAction(status, summary, coverageEnd),
+    action: getAction(status, summary, coverageEnd, today),
   };
 }
 

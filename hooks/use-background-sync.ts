@@ -4,12 +4,13 @@ import { SECOND_MS } from "@/constants/time";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { ignoreError } from "@/services/ignore-error";
+import { pruneAcknowledgements } from "@/services/queue/acknowledgements";
 import { useToday } from "./use-clock";
 import { useLanguage } from "./use-language";
 import { useIsOffline } from "./use-live-list";
 
-/** Connected listeners deliver a change well within this time. */
-const SNAPSHOT_DELAY_MS = 30 * SECOND_MS;
+/** Connected listeners deliver a change within this time. */
+const SNAPSHOT_DELAY_MS = 5 * SECOND_MS;
 
 /** On opening, on reconnecting and at midnight, corrects the clock and reconciles overdue records. */
 export function useAccountSync(): void {
@@ -39,12 +40,12 @@ export function useLanguageSync(): void {
 
 /** Forgets acknowledged calls once the listeners have had time to deliver their effects. */
 export function useAcknowledgementCleanup(): void {
-  const { queue } = useSession();
-  const itemCount = useStore(queue.store, (state) => state.acknowledgedItems.length);
+  const session = useSession();
+  const itemCount = useStore(session.queue.store, (state) => state.acknowledgedItems.length);
   const isOffline = useIsOffline();
   useEffect(() => {
     if (isOffline || itemCount === 0) return;
-    const timer = setTimeout(queue.clearAcknowledged, SNAPSHOT_DELAY_MS);
+    const timer = setTimeout(() => pruneAcknowledgements(session), SNAPSHOT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [queue, itemCount, isOffline]);
+  }, [session, itemCount, isOffline]);
 }

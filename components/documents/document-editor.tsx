@@ -4,6 +4,8 @@ import { SubmitButton } from "@/components/forms/submit-button";
 import { LoadScreen } from "@/components/layout/load-status";
 import { Screen } from "@/components/layout/screen";
 import { DiscardDraftButton } from "@/components/sync/discard-draft-button";
+import { Notice } from "@/components/ui/notice";
+import { isUndecided } from "@/domain/document-kinds";
 import { createDocumentDraft } from "@/domain/drafts";
 import { useIsConverting } from "@/hooks/use-capture";
 import { useToday } from "@/hooks/use-clock";
@@ -47,6 +49,9 @@ function LoadedEditor({
     >
       <OwnerLabel document={document} />
       {latest && <RejectionNotice version={latest} />}
+      {latest && isUndecided(latest.status) && (
+        <Notice tone="warning" text={t("documentForm.replacesWaiting")} />
+      )}
       <DocumentFields
         form={form}
         draft={draft}

@@ -41,6 +41,9 @@ function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
   const { edit, retry, discard } = useQueueItemActions(item);
   const isTripAction = item.task.name === "recordTripAction";
   const isRefused = item.status === "refused";
+  const canDiscard = isRefused || (item.error?.code === "internal" && !isTripAction);
+  // The server records a late Start as a trip already driven, and flags it.
+  const isStart = item.task.name === "recordTripAction" && item.task.input.action.type === "start";
   return (
     <Card testID="queue-item">
       <TaskSummary task={item.task} />
@@ -61,11 +64,16 @@ function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
         <Row wraps>
           {edit && <Button grows label={t("common.edit")} variant="secondary" onPress={edit.run} />}
           {isRefused && (
-            <Button grows label={t("common.retry")} variant="secondary" onPress={retry.run} />
+            <Button
+              grows
+              label={t(isStart ? "sync.alreadyDriven" : "common.retry")}
+              variant="secondary"
+              onPress={retry.run}
+            />
           )}
         </Row>
       )}
-      {(isRefused || item.error?.code === "internal") && (
+      {canDiscard && (
         <ConfirmButton
           label={t("common.discard")}
           message={t(isTripAction ? "sync.discardTripText" : "sync.discardText")}

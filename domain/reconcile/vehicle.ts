@@ -63,7 +63,10 @@ function applyRcDetails(vehicle: Vehicle, versions: DocumentVersion[]): Vehicle 
   const rcVersions = versions.filter(({ kind }) => kind === "rc");
   const approvedRc = rcVersions.findLast(({ status }) => isApprovedOrExpired(status));
   const details = approvedRc?.vehicleDetails ?? pickVehicleDetails(vehicle);
-  const latestDetails = rcVersions.at(-1)?.vehicleDetails ?? details;
+  const latestRc = rcVersions.at(-1);
+  // An edit outlives a rejection only if the pages were at fault, so that the retake carries it.
+  const isEditOpen = [null, "unreadable", "page_missing"].includes(latestRc?.rejectCode ?? null);
+  const latestDetails = (isEditOpen && latestRc?.vehicleDetails) || details;
   const isPlateLocked = vehicle.isPlateLocked || approvedRc !== undefined;
   const hasPendingDetails = isPlateLocked && !areDetailsEqual(latestDetails, details);
   return {

@@ -42,9 +42,9 @@ async function canRecord(
   if (hasStarted(booking, caller.id)) return true;
 
   const isInFleet = caller.role === "driver" && caller.partnerId === booking.partnerId;
-  if (action.type !== "start") return isInFleet && booking.driverId === caller.id;
+  if (isInFleet && booking.driverId === caller.id) return true;
+  if (action.type !== "start" || action.tappedAt < getEarliestStartTime(booking)) return false;
   if (isInFleet) return true;
-  if (action.tappedAt < getEarliestStartTime(booking)) return false;
   const driver = await transaction.get(
     "drivers",
     getDriverKey({ partnerId: booking.partnerId, id: caller.id }),

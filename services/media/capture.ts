@@ -27,6 +27,20 @@ async function updatePendingImports(
   await drafts.save({ ...draft, pendingImports: imports.length > 0 ? imports : undefined });
 }
 
+/** Decoding is the peak of memory use, and so the likeliest moment for a kill. Resolves to `files`. */
+async function recordPickedFiles(
+  session: Session,
+  draft: Draft,
+  target: CaptureTarget,
+  files: PickedFile[],
+): Promise<PickedFile[]> {
+  await updatePendingImports(session, draft.id, (imports) => [
+    ...imports,
+    ...files.map((file) => ({ target, file })),
+  ]);
+  return files;
+}
+
 /** Imports what `getFiles` returns. It continues after its screen closes, and never rejects. */
 async function importFiles(
   session: Session,
@@ -78,12 +92,7 @@ export function captureFiles(
     await setPendingCapture(session, draft, target);
     try {
       const files = await pickFiles(source, target.replacedKey ? 1 : freeCount);
-      // Decoding is the peak of memory use, and so the likeliest moment for a kill.
-      await updatePendingImports(session, draft.id, (imports) => [
-        ...imports,
-        ...files.map((file) => ({ target, file })),
-      ]);
-      return files;
+      return await recordPickedFiles(session, draft, target, files);
     } finally {
       await setPendingCapture(session, draft, null);
     }
@@ -98,7 +107,7 @@ export function resumeCapture(
 ): Promise<void> {
   return importFiles(session, draft, target, async () => {
     await setPendingCapture(session, draft, null);
-    return recoverPickedFiles();
+    return recordPickedFiles(session, draft, target, await recoverPickedFiles());
   });
 }
 

@@ -24,7 +24,7 @@ export interface Queue {
   update(id: string, fields: Partial<Pick<QueueItem, "status" | "error">>): Promise<void>;
   remove(id: string): Promise<void>;
   acknowledge(item: QueueItem): Promise<void>;
-  clearAcknowledged(): void;
+  clearAcknowledged(shouldKeep?: (item: QueueItem) => boolean): void;
 }
 
 const itemShape = v.object({
@@ -114,10 +114,12 @@ export async function loadQueue(accountId: string): Promise<Queue> {
         await acknowledgedStorage.write(item.id, item).catch(ignoreError);
       await remove(item.id);
     },
-    clearAcknowledged() {
-      for (const { id } of store.getState().acknowledgedItems)
-        acknowledgedStorage.remove(id).catch(ignoreError);
-      store.setState({ acknowledgedItems: [] });
+    clearAcknowledged(shouldKeep = () => false) {
+      const { acknowledgedItems } = store.getState();
+      for (const item of acknowledgedItems) {
+        if (!shouldKeep(item)) acknowledgedStorage.remove(item.id).catch(ignoreError);
+      }
+      store.setState({ acknowledgedItems: acknowledgedItems.filter(shouldKeep) });
     },
   };
 }

@@ -218,3 +218,18 @@ test("a damaged draft is reported, and the others still open", async ({ app, pag
   await expect(app.getTestId("vehicle-draft")).toContainText("KA 01 AB 0023");
   await checkScreen(page, "en-damaged-draft");
 });
+
+test("a trip that was ended online can be found and paid after a restart without a server", async ({
+  app,
+  page,
+}) => {
+  await openBooking(app);
+  await enterStart(app);
+  await enterEnd(app);
+  await app.waitUntilSynced();
+  await blockServers(page);
+  await page.goto("/bookings");
+  await app.chooseOption("Past");
+  await app.getTestId("booking-card").click();
+  await expect(app.getButton("Payment received")).toBeVisible();
+});

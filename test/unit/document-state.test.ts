@@ -60,6 +60,11 @@ describe("a version in review", () => {
     expect(state).toMatchObject({ renewalStartsOn: getDay(6), action: "renew" });
   });
 
+  test("that has itself expired is no renewal", () => {
+    const state = getState(["approved", null, -1], ["under_review", null, -1]);
+    expect(state).toMatchObject({ renewalStatus: "copy_under_review", action: "renew" });
+  });
+
   test("with the same last day is no renewal", () => {
     const state = getState(["approved", null, 4], ["under_review", null, 4]);
     expect(state).toMatchObject({ renewalStatus: "copy_under_review", action: "renew" });

@@ -10,7 +10,11 @@ import { LinkRow } from "@/components/ui/rows";
 import { Skeleton } from "@/components/layout/load-status";
 import { countDaysBetween } from "@/domain/calendar";
 import { getEffectiveExpiry } from "@/domain/document-kinds";
-import { parseVehicleDraft, type VehicleSubmission } from "@/domain/vehicle-draft";
+import {
+  hasDocumentInput,
+  parseVehicleDraft,
+  type VehicleSubmission,
+} from "@/domain/vehicle-draft";
 import { useIsConverting } from "@/hooks/use-capture";
 import { useToday } from "@/hooks/use-clock";
 import type { Day } from "@/types/common";
@@ -91,6 +95,7 @@ export function ReviewStep({ editor }: StepProps): ReactNode {
     );
   }
   if ("invalidStep" in result) {
+    const isRcMissing = result.invalidStep === "rc" && !hasDocumentInput(draft, "rc");
     return (
       <StepScreen
         editor={editor}
@@ -103,7 +108,11 @@ export function ReviewStep({ editor }: StepProps): ReactNode {
       >
         <Notice
           tone="danger"
-          text={t("editor.invalidStep", { step: t(`editor.steps.${result.invalidStep}`) })}
+          text={
+            isRcMissing
+              ? t("errors.rc_required")
+              : t("editor.invalidStep", { step: t(`editor.steps.${result.invalidStep}`) })
+          }
         />
       </StepScreen>
     );

@@ -59,6 +59,7 @@ export const documentForm = {
   authorisationExpiryDate: "Yearly authorisation until (if it has one)",
   permitKind: "Kind of permit",
   aadhaarHint: "It is checked on this phone. Only the last 4 digits are sent.",
+  replacesWaiting: "Sending this replaces the copy that is waiting for review.",
   unusualExpiry:
     "That is further away than usual for this paper. Check the year; if it is right, carry on.",
   hireRestricted:

@@ -54,6 +54,7 @@ export const sync = {
   unsent: "Not sent yet",
   notSaved: "Not saved",
   willRetry: "It did not go through yet. We will keep trying.",
+  alreadyDriven: "I already drove this trip",
   retryNow: "Retry now",
   upload: "Page or photo",
   left: "{{number}} left",

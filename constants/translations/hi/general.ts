@@ -54,6 +54,7 @@ export const sync = {
   unsent: "अभी भेजा नहीं",
   notSaved: "सेव नहीं हुआ",
   willRetry: "यह अभी नहीं पहुँचा। हम कोशिश करते रहेंगे।",
+  alreadyDriven: "यह ट्रिप चल चुकी है",
   retryNow: "अभी भेजें",
   upload: "पन्ना या फ़ोटो",
   left: "{{number}} बाकी",

@@ -144,3 +144,14 @@ test.each([
     expect(await getBooking()).toMatchObject({ finalAmount: 2100, conflicts });
   },
 );
+
+test("a replaced driver cannot take over a future booking", async () => {
+  const futureId = await createAcceptedBooking(server, partner, vehicleId, {
+    startAt: START_TIME + 7 * DAY_MS,
+  });
+  for (const { id: driverId } of [driver, secondDriver]) {
+    await callWithRequestId(partner, "assignDriver", { bookingId: futureId, driverId });
+  }
+  const start = recordTripAction({ server, bookingId: futureId }, driver, "start", OFFLINE_START);
+  expect(await getOutcome(start)).toBe("not_found");
+});

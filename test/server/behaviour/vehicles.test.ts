@@ -127,6 +127,16 @@ describe("saveVehicle", () => {
     expect(await getVehicle(vehicleId)).toMatchObject({ seats: 4, status: "verified" });
   });
 
+  test("drops an edit that does not match the RC", async () => {
+    const vehicleId = await addVerifiedVehicle(server, partner, { regNumber: createPlate() });
+    await editVehicle(vehicleId, { details: { seats: 7 } });
+    await decidePendingVersions(server, partner, vehicleId, {
+      ...REJECTION,
+      code: "details_mismatch",
+    });
+    expect(await getVehicle(vehicleId)).toMatchObject({ seats: 4, pendingDetails: null });
+  });
+
   test("sends every document for review again after a change of plate", async () => {
     const vehicleId = await addVehicle(server, partner, { regNumber: createPlate() });
     await decideLatestVersion(server, vehicleId, "insurance");
