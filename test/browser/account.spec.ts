@@ -4,6 +4,7 @@ import { createPhone } from "../support/identifiers";
 import { AppPage } from "./support/app-page";
 import { phoneOptions } from "./support/browser-options";
 import { expect, test } from "./support/fixtures";
+import { trackListenSessions } from "./support/listen-sessions";
 import { addPage } from "./support/listing-steps";
 import { createPartnerWithVehicle, findRecords } from "./support/scenarios";
 import { checkScreen } from "./support/screen-checks";
@@ -54,6 +55,7 @@ test("a waiting driver joins the fleet that adds them", async ({ app, page, brow
   await app.chooseOption("I drive for a fleet");
 
   const owner = new AppPage(await browser.newPage(phoneOptions), server);
+  const removeListeners = trackListenSessions(owner.page);
   await owner.openAs(await registerPartner(server, createPhone(), "fleet"), "/drivers");
   await owner.tapButton("Add driver");
   await owner.fillFields({
@@ -65,6 +67,7 @@ test("a waiting driver joins the fleet that adds them", async ({ app, page, brow
   await addPage(owner);
   await owner.tapButton("Save driver");
   await expect(owner.getText("Has not joined in the app yet.")).toBeVisible();
+  await removeListeners();
   await owner.page.close();
 
   await expect(app.getHeading("Sample Travels added you as a driver")).toBeVisible();

@@ -1,12 +1,16 @@
 import { test as base, expect } from "@playwright/test";
-import { LocalServer } from "@/dev/emulator/local-server";
 import { createEmulatorPorts } from "@/dev/emulator/server-ports";
 import { AppPage } from "./app-page";
 import { trackListenSessions } from "./listen-sessions";
+import { ScenarioServer } from "./scenario-server";
 
 export const test = base.extend({
   ports: [createEmulatorPorts(), { scope: "worker" }],
-  server: async ({ ports }, provide) => provide(new LocalServer(ports)),
+  server: async ({ ports }, provide) => {
+    const server = new ScenarioServer(ports);
+    await provide(server);
+    await server.deleteRecords();
+  },
   app: async ({ page, server }, provide) => {
     const pageErrors = [];
     page.on("pageerror", (error) => pageErrors.push(error.stack));

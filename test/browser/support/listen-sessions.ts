@@ -40,7 +40,11 @@ export function trackListenSessions(page) {
     if (request.isNavigationRequest()) void removeListeners();
     const url = new URL(request.url());
     if (!url.pathname.endsWith("/Listen/channel")) return;
-    if (!url.searchParams.has("SID")) sessions.push({ messages: [] });
+    if (!url.searchParams.has("SID")) {
+      // A reconnection abandons the previous session.
+      void removeListeners();
+      sessions.push({ messages: [] });
+    }
     const session = sessions.at(-1);
     if (!session) return;
     if (url.searchParams.has("SID")) session.url = url;
