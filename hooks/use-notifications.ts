@@ -27,16 +27,17 @@ export function useNotificationFormatter(): (notification: NotificationRecord) =
 }
 
 interface NotificationActions {
-  open(notification: NotificationRecord): void;
+  /** Marks the notification as read and opens `path`, which is its target by default. */
+  open(notification: NotificationRecord, path?: string): void;
   markRead: Action<[notificationIds: string[]]>;
 }
 
 export function useNotificationActions(): NotificationActions {
   const { directWrites } = useSession();
   return {
-    open({ id, read, target }) {
+    open({ id, read, target }, path = getTargetPath(target)) {
       if (!read) directWrites.markRead([id]).catch(ignoreError);
-      router.navigate(getTargetPath(target));
+      router.navigate(path);
     },
     markRead: useAction(directWrites.markRead),
   };

@@ -196,3 +196,10 @@ test("a renewal that was begun and left is marked as not sent", async ({ app, se
   await app.tapButton("Back");
   await expect(app.getText("You began a new copy and have not sent it.")).toBeVisible();
 });
+
+test("a renewal is one tap from a warning in Notifications", async ({ app, page, server }) => {
+  const { partner, vehicleId } = await createExpiringVehicle(server, 5);
+  await app.openAs(partner, "/notifications");
+  await app.tapButton("Renew Insurance");
+  await expect(page).toHaveURL(`/documents/${vehicleId}/insurance/send`);
+});

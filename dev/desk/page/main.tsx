@@ -6,6 +6,7 @@ import type { SentSms } from "../../adapters/sms-service";
 import { Customer, FlaggedTrips } from "./bookings";
 import { POLL_OPTIONS } from "./controls";
 import { DocumentSearch, ReviewQueue } from "./documents";
+import { MarketRanges } from "./market-ranges";
 import { Tickets } from "./tickets";
 
 const SECTIONS = {
@@ -14,6 +15,7 @@ const SECTIONS = {
   Customer,
   Tickets,
   "Flagged trips": FlaggedTrips,
+  "Market ranges": MarketRanges,
 };
 
 function SmsOutbox(): ReactNode {
