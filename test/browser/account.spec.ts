@@ -55,7 +55,7 @@ test("a waiting driver joins the fleet that adds them", async ({ app, page, brow
   await app.chooseOption("I drive for a fleet");
 
   const owner = new AppPage(await browser.newPage(phoneOptions), server);
-  const removeListeners = trackListenSessions(owner.page);
+  const closeApp = trackListenSessions(owner.page);
   await owner.openAs(await registerPartner(server, createPhone(), "fleet"), "/drivers");
   await owner.tapButton("Add driver");
   await owner.fillFields({
@@ -67,7 +67,7 @@ test("a waiting driver joins the fleet that adds them", async ({ app, page, brow
   await addPage(owner);
   await owner.tapButton("Save driver");
   await expect(owner.getText("Has not joined in the app yet.")).toBeVisible();
-  await removeListeners();
+  await closeApp();
   await owner.page.close();
 
   await expect(app.getHeading("Sample Travels added you as a driver")).toBeVisible();

@@ -14,9 +14,9 @@ export const test = base.extend({
   app: async ({ page, server }, provide) => {
     const pageErrors = [];
     page.on("pageerror", (error) => pageErrors.push(error.stack));
-    const removeListeners = trackListenSessions(page);
+    const closeApp = trackListenSessions(page);
     await provide(new AppPage(page, server));
-    await removeListeners();
+    await closeApp();
     expect(pageErrors).toEqual([]);
   },
 });

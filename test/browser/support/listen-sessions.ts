@@ -29,19 +29,18 @@ async function removeTargets({ url, requestNumber, messages }) {
 
 /**
  * The Firestore emulator keeps the listeners of a closed page and runs their queries at every
- * write, which slows each later test. This removes them when `page` reloads, and returns a function
- * that removes the rest. A failure costs only time.
+ * write, which slows each later test. This removes those of each abandoned session, and returns a
+ * function that closes the app and removes the rest.
  */
 export function trackListenSessions(page) {
   const sessions = [];
   const removeListeners = () => Promise.allSettled(sessions.splice(0).map(removeTargets));
 
   page.on("request", (request) => {
-    if (request.isNavigationRequest()) void removeListeners();
     const url = new URL(request.url());
     if (!url.pathname.endsWith("/Listen/channel")) return;
     if (!url.searchParams.has("SID")) {
-      // A reconnection abandons the previous session.
+      // A reload or a reconnection abandons the previous session.
       void removeListeners();
       sessions.push({ messages: [] });
     }
@@ -53,5 +52,9 @@ export function trackListenSessions(page) {
     session.requestNumber = requestNumber;
     session.messages.push(...parseMessages(request));
   });
-  return removeListeners;
+  return async () => {
+    // A running SDK fails an assertion if it receives a removal that it did not request.
+    await page.goto("about:blank");
+    await removeListeners();
+  };
 }
