@@ -5,6 +5,7 @@ import { createFirebasePorts } from "@/release/functions/firebase-ports";
 import { createStoredSmsService } from "../adapters/sms-service";
 import { HOST, PORTS, PROJECT_ID } from "./addresses";
 import { OFFLINE_ENVIRONMENT } from "./environment";
+import { addTransactionRetry } from "./transaction-retry";
 
 export interface EmulatorPorts extends ServerPorts {
   firestore: Firestore;
@@ -18,8 +19,10 @@ export function createEmulatorPorts(projectId = PROJECT_ID): EmulatorPorts {
   });
   const app = initializeApp({ projectId }, projectId);
   const firestore = getFirestore(app);
+  const ports = createFirebasePorts(app);
   return {
-    ...createFirebasePorts(app),
+    ...ports,
+    database: addTransactionRetry(ports.database),
     firestore,
     sms: createStoredSmsService(firestore),
     getOtpSecret: () => "emulator-secret",
