@@ -96,7 +96,7 @@ export const BOOKING = {
   driverName: PARTNER.name,
   assignedDriverIds: [PARTNER_ID],
   upiId: null,
-  customerFirstName: "Asha",
+  customerFirstName: "Sample",
   maskedPhone: "+910000000001",
   service: "one_way",
   pickup: { lat: 12.97, lng: 77.59, address: "MG Road, Bengaluru" },
