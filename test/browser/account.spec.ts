@@ -55,7 +55,7 @@ test("a waiting driver joins the fleet that adds them", async ({ app, page, brow
   await app.chooseOption("I drive for a fleet");
 
   const owner = new AppPage(await browser.newPage(phoneOptions), server);
-  const closeApp = trackListenSessions(owner.page);
+  const closeApp = await trackListenSessions(owner.page);
   await owner.openAs(await registerPartner(server, createPhone(), "fleet"), "/drivers");
   await owner.tapButton("Add driver");
   await owner.fillFields({

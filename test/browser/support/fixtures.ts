@@ -14,7 +14,7 @@ export const test = base.extend({
   app: async ({ page, server }, provide) => {
     const pageErrors = [];
     page.on("pageerror", (error) => pageErrors.push(error.stack));
-    const closeApp = trackListenSessions(page);
+    const closeApp = await trackListenSessions(page);
     await provide(new AppPage(page, server));
     await closeApp();
     expect(pageErrors).toEqual([]);

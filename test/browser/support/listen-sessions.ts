@@ -6,14 +6,20 @@ function parseMessages(request) {
 
 /** Sends the messages with which the SDK would have unsubscribed the session's open listeners. */
 async function removeTargets({ url, requestNumber, messages }) {
-  const removedIds = messages.map(({ removeTarget }) => removeTarget);
   const removals = messages
-    .filter(({ addTarget }) => addTarget && !removedIds.includes(addTarget.targetId))
-    .map(({ database, addTarget }, index) => [
-      `req${index}___data__`,
-      JSON.stringify({ database, removeTarget: addTarget.targetId }),
-    ]);
+    .filter(
+      ({ addTarget }, index) =>
+        addTarget &&
+        !messages.slice(index).some(({ removeTarget }) => removeTarget === addTarget.targetId),
+    )
+    .map(({ database, addTarget }) => ({ database, removeTarget: addTarget.targetId }));
   if (!url || removals.length === 0) return;
+
+  // The emulator waits for any message that a fault dropped, and ignores those it already has.
+  const fields = [...messages, ...removals].map((message, index) => [
+    `req${index}___data__`,
+    JSON.stringify(message),
+  ]);
   const query = new URLSearchParams({
     VER: 8,
     SID: url.searchParams.get("SID"),
@@ -22,20 +28,22 @@ async function removeTargets({ url, requestNumber, messages }) {
   });
   await fetch(`${url.origin}${url.pathname}?${query}`, {
     method: "POST",
-    body: new URLSearchParams([["count", removals.length], ["ofs", messages.length], ...removals]),
-    signal: AbortSignal.timeout(2000),
+    body: new URLSearchParams([["count", fields.length], ["ofs", 0], ...fields]),
+    signal: AbortSignal.timeout(5000),
   });
 }
 
 /**
  * The Firestore emulator keeps the listeners of a closed page and runs their queries at every
- * write, which slows each later test. This removes those of each abandoned session, and returns a
- * function that closes the app and removes the rest.
+ * write, which slows each later test. This removes those of each abandoned session, and resolves
+ * to a function that closes the app and removes the rest.
  */
-export function trackListenSessions(page) {
+export async function trackListenSessions(page) {
   const sessions = [];
   const removeListeners = () => Promise.allSettled(sessions.splice(0).map(removeTargets));
 
+  // The SDK ends a session with a beacon, after which the emulator accepts no removal for it.
+  await page.addInitScript("navigator.sendBeacon = () => true");
   page.on("request", (request) => {
     const url = new URL(request.url());
     if (!url.pathname.endsWith("/Listen/channel")) return;
