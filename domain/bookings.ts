@@ -45,12 +45,19 @@ export function getBookingStatus(booking: Booking, now: EpochMs): BookingStatus 
   return booking.status === "requested" && now >= booking.respondBy ? "expired" : booking.status;
 }
 
+export function isAwaitingStart({ status }: Booking): boolean {
+  return status === "accepted" || status === "assigned";
+}
+
+export function isPaymentDue({ status, paymentStatus }: Booking): boolean {
+  return status === "completed" && paymentStatus === "unpaid";
+}
+
 export function getBookingPhase(booking: Booking, now: EpochMs): BookingPhase {
   const status = getBookingStatus(booking, now);
   if (status === "requested") return "request";
   if (status === "started") return "ongoing";
-  const isAccepted = status === "accepted" || status === "assigned";
-  return isAccepted && now < booking.windowEndAt ? "upcoming" : "past";
+  return isAwaitingStart(booking) && now < booking.windowEndAt ? "upcoming" : "past";
 }
 
 /** Sets `status`, `phase` and `phaseEndsAt` to their values at `now`. */

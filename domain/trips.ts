@@ -3,6 +3,7 @@ import type { Driver } from "@/types/accounts";
 import type { Booking, StartBlocker, TripAction } from "@/types/bookings";
 import type { EpochMs } from "@/types/common";
 import type { Vehicle } from "@/types/vehicles";
+import { isAwaitingStart } from "./bookings";
 import { dayInIndia } from "./calendar";
 import { hasCoverageIfApproved } from "./document-state";
 import { computeBill } from "./fare";
@@ -30,7 +31,7 @@ export function listStartBlockers(
   const conditions: [StartBlocker, boolean][] = [
     ["booking_cancelled", booking.status === "cancelled"],
     ["driver_unassigned", booking.status === "accepted"],
-    ["booking_changed", !["cancelled", "accepted", "assigned"].includes(booking.status)],
+    ["booking_changed", booking.status !== "cancelled" && !isAwaitingStart(booking)],
     ["start_too_late", time >= booking.windowEndAt],
     ["vehicle_not_verified", vehicle !== null && !canVehicleStartTrip(vehicle, day)],
     ["licence_not_valid", driver !== null && !hasCoverageIfApproved(driver.documents.licence, day)],
@@ -48,6 +49,11 @@ export function measureTripMinutes(booking: Booking, endTime: EpochMs): number {
 /** True if `km` is so far from the quote that a reading was probably mistyped. */
 export function isDistanceUnusual({ quotedKm }: Booking, km: number): boolean {
   return km > 2 * quotedKm + DISTANCE_TOLERANCE_KM || km < quotedKm / 4;
+}
+
+/** True if tolls and tax exceed the fare, as when two tolls are typed as `120,150`. */
+export function areChargesUnusual({ quotedFare }: Booking, charges: number): boolean {
+  return charges > quotedFare;
 }
 
 export function isStepRecorded(booking: Booking, step: TripAction["type"]): boolean {

@@ -3,12 +3,13 @@ import type { Day } from "@/types/common";
 import type { DocumentState } from "@/types/documents";
 import type { Vehicle } from "@/types/vehicles";
 import { findEarliestDay, findLatestDay } from "./calendar";
-import { compareUrgency, hasCoverage } from "./document-state";
+import { hasCoverage } from "./document-state";
 import { listPartnerRequirements } from "./drivers";
-import { getVehicleState } from "./vehicle-status";
+import { findNextDocument, getVehicleState, type VehicleState } from "./vehicle-status";
 
 /** Whether a vehicle can get bookings, counting its owner's documents as well as its own. */
 export interface VehicleOutlook {
+  state: VehicleState;
   isBookable: boolean;
   /** The documents that have no coverage today. */
   blockingDocuments: DocumentState[];
@@ -50,12 +51,13 @@ export function getVehicleOutlook(
   const resumeDays = blockingDocuments.map(({ resumesOn }) => resumesOn);
   const bookableThrough = findEarliestDay(documents.map(({ lastDay }) => lastDay));
   return {
+    state,
     isBookable: state.status === "verified" && blockingDocuments.length === 0,
     blockingDocuments,
     bookableThrough,
     bookableFrom:
       vehicle.holdsPlate && !resumeDays.includes(null) ? findLatestDay(resumeDays) : null,
-    nextDocument: documents.filter(({ action }) => action !== null).sort(compareUrgency)[0] ?? null,
+    nextDocument: findNextDocument(documents),
     isRenewalInReview: documents.some(
       ({ lastDay, renewalStatus }) =>
         lastDay === bookableThrough && renewalStatus === "under_review",

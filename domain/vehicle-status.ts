@@ -83,7 +83,7 @@ export function getVehicleState(vehicle: StatusFields, today: Day): VehicleState
 }
 
 /** Finds the document that the owner should act on first. */
-export function findNextDocument({ documents }: VehicleState): DocumentState | null {
+export function findNextDocument(documents: DocumentState[]): DocumentState | null {
   return documents.filter(({ action }) => action !== null).sort(compareUrgency)[0] ?? null;
 }
 

@@ -1,5 +1,6 @@
 import { usePartner } from "@/context/account-context";
 import { listUrgentDocuments } from "@/domain/owned-documents";
+import { removeDuplicates } from "@/domain/records";
 import { selectNextExpiringDrivers, selectNextExpiringVehicles } from "@/services/live/queries";
 import type { OwnedDocument } from "@/types/documents";
 import { useToday } from "./use-clock";
@@ -12,10 +13,6 @@ interface UrgentDocuments {
   hasVehicles: boolean;
   /** True only if every list has loaded and nothing needs the owner. */
   isAllClear: boolean;
-}
-
-function removeDuplicates<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 /** Lists the documents that need attention, among the most urgent vehicles and drivers. */

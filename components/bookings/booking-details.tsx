@@ -10,7 +10,7 @@ import { Card, FeatureCard } from "@/components/ui/card";
 import { ErrorNotice, Notice } from "@/components/ui/notice";
 import { DetailRow } from "@/components/ui/rows";
 import { useAccount } from "@/context/account-context";
-import { canPartnerCancel, getBookingPhase } from "@/domain/bookings";
+import { canPartnerCancel, getBookingPhase, isPaymentDue } from "@/domain/bookings";
 import { useQueuedTripActions } from "@/hooks/use-bookings";
 import { useClock } from "@/hooks/use-clock";
 import { usePhoneCall } from "@/hooks/use-links";
@@ -31,15 +31,14 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
     ({ status }) => status === "refused",
   );
   const call = usePhoneCall(booking.maskedPhone);
-  const isPaymentDue = booking.status === "completed" && booking.paymentStatus === "unpaid";
-  const canCall = phase === "upcoming" || phase === "ongoing" || isPaymentDue;
+  const canCall = phase === "upcoming" || phase === "ongoing" || isPaymentDue(booking);
   const canAssign = phase === "upcoming" && partner?.type === "fleet";
 
   const footers = {
     request: null,
     upcoming: <StartTripButton booking={booking} />,
     ongoing: <EndTripButton booking={booking} />,
-    past: isPaymentDue && <PaymentButton booking={booking} />,
+    past: isPaymentDue(booking) && <PaymentButton booking={booking} />,
   };
   return (
     <Screen title={t("booking.title")} footer={refusedActions.length === 0 && footers[phase]}>

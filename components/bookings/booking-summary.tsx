@@ -6,7 +6,12 @@ import { Plate } from "@/components/ui/plate";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/theme";
-import { getBookingPhase, getBookingStatus } from "@/domain/bookings";
+import {
+  getBookingPhase,
+  getBookingStatus,
+  isAwaitingStart,
+  isPaymentDue,
+} from "@/domain/bookings";
 import { formatRupees } from "@/domain/format";
 import { useQueuedTripActions } from "@/hooks/use-bookings";
 import { useClock } from "@/hooks/use-clock";
@@ -29,10 +34,9 @@ const STATUS_TONES: Record<DisplayStatus, Tone> = {
 };
 
 function getDisplayStatus(booking: Booking, now: EpochMs): DisplayStatus {
-  const status = getBookingStatus(booking, now);
-  if (status === "completed" && booking.paymentStatus === "unpaid") return "unpaid";
-  const isAccepted = status === "accepted" || status === "assigned";
-  return isAccepted && getBookingPhase(booking, now) === "past" ? "not_started" : status;
+  if (isPaymentDue(booking)) return "unpaid";
+  if (isAwaitingStart(booking) && getBookingPhase(booking, now) === "past") return "not_started";
+  return getBookingStatus(booking, now);
 }
 
 export function BookingChips({ booking }: { booking: Booking }): ReactNode {

@@ -50,12 +50,9 @@ export function Button({
   );
 }
 
-export function IconButton({
-  label,
-  icon,
-  onPress,
-  disabled,
-}: Pick<Props, "label" | "onPress" | "disabled"> & { icon: IconName }): ReactNode {
+type IconProps = Pick<Props, "label" | "onPress" | "disabled"> & { icon: IconName };
+
+export function IconButton({ label, icon, onPress, disabled }: IconProps): ReactNode {
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.iconButton}>
       <Icon name={icon} color="text" size={24} />
@@ -64,12 +61,7 @@ export function IconButton({
 }
 
 /** An icon above a short label, for several equal actions in one row. */
-export function TileButton({
-  label,
-  icon,
-  onPress,
-  disabled,
-}: Pick<Props, "label" | "onPress" | "disabled"> & { icon: IconName }): ReactNode {
+export function TileButton({ label, icon, onPress, disabled }: IconProps): ReactNode {
   return (
     <Touchable
       aria-label={label}

@@ -12,7 +12,6 @@ import { Caption, Text } from "@/components/ui/text";
 import { usePartner } from "@/context/account-context";
 import { isVehicleKind } from "@/domain/document-kinds";
 import { getVehicleOutlook, type VehicleOutlook } from "@/domain/vehicle-outlook";
-import { getVehicleState } from "@/domain/vehicle-status";
 import { getTicketFormPath } from "@/hooks/routes";
 import { useToday } from "@/hooks/use-clock";
 import { useDriver } from "@/hooks/use-drivers";
@@ -84,9 +83,8 @@ export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const today = useToday();
   const partner = usePartner();
   const offers = useOffers(vehicle.id);
-  const state = getVehicleState(vehicle, today);
   const outlook = getVehicleOutlook(vehicle, useDriver(partner.id).record, partner.type, today);
-  const { isBookable, nextDocument } = outlook;
+  const { state, isBookable, nextDocument } = outlook;
   const needsService =
     isBookable &&
     !nextDocument &&

@@ -18,7 +18,7 @@ import { VehicleChip } from "./vehicle-summary";
 
 function NextEvent({ state }: { state: VehicleState }): ReactNode {
   const { t } = useTranslation();
-  const next = findNextDocument(state);
+  const next = findNextDocument(state.documents);
   if (!next)
     return (
       state.validThrough && <Caption>{t("vehicle.until", { date: state.validThrough })}</Caption>

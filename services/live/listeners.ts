@@ -12,6 +12,7 @@ import {
   startAfter,
   where,
 } from "firebase/firestore";
+import { removeDuplicates } from "@/domain/records";
 import type { Unsubscribe } from "@/types/common";
 import type { QuerySpec } from "@/types/queries";
 
@@ -96,13 +97,11 @@ export function listenToQuery<Item>(
 
   function emitItems(): void {
     // A record that moves between pages is briefly in both.
-    const snapshotsById = new Map(
-      pages.flatMap((page) => page.snapshots ?? []).map((snapshot) => [snapshot.id, snapshot]),
-    );
+    const snapshots = removeDuplicates(pages.flatMap((page) => page.snapshots ?? []));
     const lastPage = pages.at(-1);
     const hasMore = lastPage?.snapshots === null || getNextCursor(lastPage) !== undefined;
     observer.onItems(
-      [...snapshotsById.values()].map((snapshot) => snapshot.data() as Item),
+      snapshots.map((snapshot) => snapshot.data() as Item),
       hasMore,
     );
   }

@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from "@/constants/time";
+import { HOUR_MS } from "@/constants/time";
+import { createBooking, setBookingDriver, updateBookingPhase } from "@/domain/bookings";
 import { dayInIndia } from "@/domain/calendar";
 import { createVehicle, reconcileVehicle } from "@/domain/reconcile/vehicle";
 
@@ -19,7 +20,7 @@ export const PARTNER = {
   id: PARTNER_ID,
   phone: ACCOUNT.phone,
   type: "solo",
-  name: "Ravi Kumar",
+  name: "Sample Owner",
   businessName: null,
   city: "Bengaluru",
   state: "KA",
@@ -87,15 +88,9 @@ export const { vehicle: VEHICLE, versions: VERSIONS } = reconcileVehicle(
   dayInIndia(NOW),
 );
 
-export const BOOKING = {
-  id: "booking-1",
-  partnerId: PARTNER_ID,
+const REQUEST = {
+  bookingId: "booking-1",
   vehicleId: VEHICLE.id,
-  vehicle: VEHICLE_DETAILS,
-  driverId: PARTNER_ID,
-  driverName: PARTNER.name,
-  assignedDriverIds: [PARTNER_ID],
-  upiId: null,
   customerFirstName: "Sample",
   maskedPhone: "+910000000001",
   service: "one_way",
@@ -104,33 +99,13 @@ export const BOOKING = {
   routePolyline: null,
   startAt: NOW + HOUR_MS,
   endAt: null,
-  windowEndAt: NOW + 5 * HOUR_MS,
   days: 1,
   quotedKm: 150,
-  quotedFare: 2100,
-  rates: { type: "one_way", perKmRate: 14, extraKmRate: 14, minKm: 130 },
-  status: "assigned",
-  phase: "upcoming",
-  phaseEndsAt: NOW + 5 * HOUR_MS,
-  respondBy: NOW + 15 * MINUTE_MS,
-  reason: null,
-  cancelledBy: null,
-  startedBy: null,
-  startedAt: null,
-  endedAt: null,
-  odoStart: null,
-  firstOdoStart: null,
-  odoEnd: null,
-  billedMinutes: null,
-  tolls: 0,
-  interstateTax: 0,
-  billLines: [],
-  finalAmount: null,
-  paymentStatus: "unpaid",
-  paymentMethod: null,
-  paidAt: null,
-  conflicts: [],
-  flaggedAt: null,
-  duplicateActions: [],
-  createdAt: NOW,
 };
+const RATES = { type: "one_way", perKmRate: 14, extraKmRate: 14, minKm: 130 };
+
+/** An assigned booking that starts in an hour. */
+export const BOOKING = updateBookingPhase(
+  setBookingDriver(createBooking(REQUEST, VEHICLE, RATES, NOW), PARTNER),
+  NOW,
+);
