@@ -3,6 +3,7 @@ import { useSession } from "@/context/session-context";
 import { getFileKeys, setFileKeys } from "@/domain/drafts";
 import { isPdfKey } from "@/domain/files";
 import { captureFiles, rotateFile } from "@/services/media/capture";
+import type { FileImport } from "@/services/media/file-imports";
 import { discardSectionFile, getSectionRules } from "@/services/media/import-file";
 import type { CaptureSource, Draft, FileSection } from "@/types/drafts";
 import type { ErrorDetails } from "@/types/errors";
@@ -20,12 +21,15 @@ export interface Capture {
   removeFile(fileKey: string): void;
 }
 
+/** Lists the files of `draft` that are being converted or were refused. */
+export function useFileImports(draft: Draft): FileImport[] {
+  return useStore(useSession().fileImports).filter(({ draftId }) => draftId === draft.id);
+}
+
 /** Picks, converts and uploads the files of one section of a draft. */
 export function useCapture(draft: Draft, section: FileSection): Capture {
   const session = useSession();
-  const imports = useStore(session.fileImports).filter(
-    (entry) => entry.draftId === draft.id && entry.section === section,
-  );
+  const imports = useFileImports(draft).filter((entry) => entry.section === section);
   const convertingCount = imports.filter(({ error }) => error === null).length;
   const fileKeys = getFileKeys(draft, section);
   const { kind, maxCount } = getSectionRules(section);
@@ -61,7 +65,5 @@ export function useCapture(draft: Draft, section: FileSection): Capture {
 
 /** True while a picked file has not yet reached `draft`. Sending it then would leave the file out. */
 export function useIsConverting(draft: Draft): boolean {
-  return useStore(useSession().fileImports, (imports) =>
-    imports.some(({ draftId, error }) => draftId === draft.id && error === null),
-  );
+  return useFileImports(draft).some(({ error }) => error === null);
 }

@@ -1,8 +1,6 @@
 import { signOut as signOutOfFirebase } from "firebase/auth";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { createStore } from "zustand/vanilla";
 import type { CallFunction } from "@/types/contracts";
-import type { FileSection } from "@/types/drafts";
-import type { ErrorDetails } from "@/types/errors";
 import type { LocalFileStore, MediaStore } from "@/types/ports";
 import type { QueueTask } from "@/types/queue";
 import type { Device } from "./device";
@@ -11,6 +9,7 @@ import { createFunctionClient } from "./function-client";
 import { ignoreError } from "./ignore-error";
 import { createLiveLists, type LiveLists } from "./live/live-lists";
 import { trimFileCache } from "./media/file-cache";
+import type { FileImport, FileImports } from "./media/file-imports";
 import { type QueueRunner, startQueueRunner } from "./queue/queue-runner";
 import { loadQueue, type Queue } from "./queue/queue-store";
 import { createTaskSender } from "./queue/task-sender";
@@ -20,13 +19,6 @@ import { clearStorage } from "./storage/record-storage";
 import { loadSavedLists, type SavedLists } from "./storage/saved-lists";
 
 const MAX_FILE_CACHE_BYTES = 300_000_000;
-
-/** A picked file that is being converted, or the reason why it was refused. */
-export interface FileImport {
-  draftId: string;
-  section: FileSection;
-  error: ErrorDetails | null;
-}
 
 /** The services of the signed-in account. */
 export interface Session extends Device {
@@ -41,7 +33,7 @@ export interface Session extends Device {
   sendTask(task: QueueTask): Promise<void>;
   localFiles: LocalFileStore;
   media: MediaStore;
-  fileImports: StoreApi<FileImport[]>;
+  fileImports: FileImports;
 }
 
 export async function openSession(device: Device, accountId: string): Promise<Session> {

@@ -1,5 +1,5 @@
 import type { PartnerType } from "./accounts";
-import type { Language } from "./common";
+import type { EpochMs, Language } from "./common";
 import type { DocumentKind, PermitKind, ValidityBasis } from "./documents";
 import type { TicketTopic } from "./support";
 import type { VehicleCategory } from "./vehicles";
@@ -52,6 +52,11 @@ export interface CaptureTarget {
   replacedKey: string | null;
 }
 
+export interface PendingCapture extends CaptureTarget {
+  /** On the device's clock. Absent for the other sources. */
+  cameraOpenedAt?: EpochMs;
+}
+
 export interface PickedFile {
   uri: string;
   name: string;
@@ -80,7 +85,7 @@ export interface Draft {
   forms: Partial<DraftForms>;
   fileKeys: Partial<Record<FileSection, string[]>>;
   /** Set while a picker is open, because Android may kill the app behind it. */
-  pendingCapture: CaptureTarget | null;
+  pendingCapture: PendingCapture | null;
   /** Picked files that are not converted yet. Absent when there are none. */
   pendingImports?: PendingImport[];
 }

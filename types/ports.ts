@@ -31,6 +31,8 @@ export interface FileSystem {
   readUri(uri: string, maxBytes: number): Promise<Uint8Array>;
   /** Deletes such a temporary copy. It leaves the user's own files and stored files alone. */
   releaseUri(uri: string): void;
+  /** Resolves to the URI of a photo that the camera app wrote after `openedAt`, on the device's clock. */
+  claimCameraPhoto(openedAt: EpochMs): Promise<string | null>;
 }
 
 export interface MediaStore {
@@ -62,7 +64,7 @@ export interface PushService {
   /** Calls `handler` when the user opens an alert, including the one that launched the app. */
   onMessage(handler: (target: NotificationTarget) => void): Unsubscribe;
   showAlert(alert: Alert): Promise<void>;
-  /** Cancels every scheduled alert, then schedules `alerts`. */
+  /** Makes `alerts` the only scheduled ones. */
   replaceScheduledAlerts(alerts: ScheduledAlert[]): Promise<void>;
 }
 

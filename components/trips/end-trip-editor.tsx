@@ -9,7 +9,12 @@ import { Column, Row } from "@/components/ui/stack";
 import { Caption } from "@/components/ui/text";
 import { useDevice } from "@/context/device-context";
 import { type TripEndForm, tripEndFormSchema } from "@/domain/schemas/trip";
-import { applyTripAction, isDistanceUnusual, measureTripMinutes } from "@/domain/trips";
+import {
+  applyTripAction,
+  areChargesUnusual,
+  isDistanceUnusual,
+  measureTripMinutes,
+} from "@/domain/trips";
 import { useTripAction } from "@/hooks/use-booking-actions";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import type { Booking, TripAction } from "@/types/bookings";
@@ -42,17 +47,25 @@ export function EndTripEditor({ booking }: { booking: Booking }): ReactNode {
 
   const preview = v.safeParse(tripEndFormSchema, useWatch({ control: form.control }));
   const km = preview.success ? preview.output.odoEnd - preview.output.odoStart : null;
-  const isUnusual = km !== null && isDistanceUnusual(booking, km);
+  const charges = preview.success ? preview.output.tolls + preview.output.interstateTax : 0;
+  const hasUnusualDistance = km !== null && isDistanceUnusual(booking, km);
+  const hasUnusualCharges = areChargesUnusual(booking, charges);
+
+  function getSubmitLabel(): string {
+    if (hasUnusualDistance) return t("trip.confirmDistance", { km });
+    return hasUnusualCharges ? t("trip.confirmCharges", { charges }) : t("trip.steps.end");
+  }
+
   return (
     <FormScreen
       title={t("trip.steps.end")}
       form={form}
-      submitLabel={isUnusual ? t("trip.confirmDistance", { km }) : t("trip.steps.end")}
+      submitLabel={getSubmitLabel()}
       onSubmit={(values) => record.run(() => createAction(values))}
       error={record.error}
     >
       <TextField form={form} name="odoEnd" label={t("trip.odoEnd")} inputMode="numeric" />
-      {isUnusual && (
+      {hasUnusualDistance && (
         <Notice
           tone="warning"
           text={t("trip.unusualDistance", { km, quotedKm: booking.quotedKm })}
@@ -72,6 +85,7 @@ export function EndTripEditor({ booking }: { booking: Booking }): ReactNode {
         inputMode="decimal"
         placeholder="0"
       />
+      {hasUnusualCharges && <Notice tone="warning" text={t("trip.unusualCharges", { charges })} />}
       <Caption>{t("trip.correctionHint")}</Caption>
       <TextField form={form} name="odoStart" label={t("trip.odoStart")} inputMode="numeric" />
       <Row gap="md" align="flex-start">

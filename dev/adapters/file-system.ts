@@ -50,4 +50,6 @@ export const browserFileSystem: FileSystem = {
   releaseUri(uri) {
     if (![...storedFileUrls.values()].includes(uri)) URL.revokeObjectURL(uri);
   },
+  // A browser discards the chosen file with its page.
+  claimCameraPhoto: async () => null,
 };

@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import type { EpochMs } from "@/types/common";
 import type { FileSystem, LocalFileStore } from "@/types/ports";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -16,6 +17,23 @@ async function openPdf(file: File): Promise<void> {
   } else {
     await shareAsync(file.uri, { UTI: "com.adobe.pdf" });
   }
+}
+
+function listFiles(directory: Directory): File[] {
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
+/** The picker gives the camera app an empty file in its cache directory, which a photo fills. */
+async function claimCameraPhoto(openedAt: EpochMs): Promise<string | null> {
+  const directory = new Directory(Paths.cache, "ImagePicker");
+  const photo = listFiles(directory).find(
+    ({ size, lastModified }) => size > 0 && (lastModified ?? 0) > openedAt,
+  );
+  if (!photo) return null;
+  // The picker deletes the file under its own name when the app reloads.
+  const claimedPhoto = new File(directory, `claimed-${photo.name}`);
+  await photo.move(claimedPhoto);
+  return claimedPhoto.uri;
 }
 
 /** Uses the document directory, because Android may empty the cache directory at any time. */
@@ -36,10 +54,7 @@ function openStore(accountId: string): LocalFileStore {
       if (getFile(fileKey).exists) getFile(fileKey).delete();
     },
     async list() {
-      const files = directory.exists
-        ? directory.list().filter((entry) => entry instanceof File)
-        : [];
-      return files.map((file) => ({
+      return listFiles(directory).map((file) => ({
         fileKey: file.name,
         byteCount: file.size,
         modifiedAt: file.lastModified ?? 0,
@@ -51,6 +66,7 @@ function openStore(accountId: string): LocalFileStore {
 
 export const fileSystem: FileSystem = {
   openStore,
+  claimCameraPhoto,
   async readUri(uri, maxBytes) {
     const file = new File(uri);
     if (file.size <= maxBytes) return file.bytes();

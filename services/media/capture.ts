@@ -5,40 +5,57 @@ import type {
   CaptureSource,
   CaptureTarget,
   Draft,
+  PendingCapture,
   PendingImport,
   PickedFile,
 } from "@/types/drafts";
-import type { FileImport, Session } from "../session";
+import type { Session } from "../session";
+import { addImport, clearImportErrors, removeImports } from "./file-imports";
 import { getSectionRules, importFile } from "./import-file";
 import { pickFiles, recoverPickedFiles } from "./pickers";
 
 /** One image is decoded at a time, to stay within a cheap phone's memory. */
 const runExclusively = pLimit(1);
 
+type ImportsChange = (imports: PendingImport[]) => PendingImport[];
+
+function changePendingImports(draft: Draft, change: ImportsChange): Draft {
+  const imports = change(draft.pendingImports ?? []);
+  return { ...draft, pendingImports: imports.length > 0 ? imports : undefined };
+}
+
 /** Does nothing if the draft has been discarded. */
 async function updatePendingImports(
   { drafts }: Session,
   draftId: string,
-  change: (imports: PendingImport[]) => PendingImport[],
+  change: ImportsChange,
 ): Promise<void> {
   const draft = drafts.store.getState().drafts[draftId];
-  if (!draft) return;
-  const imports = change(draft.pendingImports ?? []);
-  await drafts.save({ ...draft, pendingImports: imports.length > 0 ? imports : undefined });
+  if (draft) await drafts.save(changePendingImports(draft, change));
 }
 
-/** Decoding is the peak of memory use, and so the likeliest moment for a kill. Resolves to `files`. */
+/**
+ * Replaces the draft's pending capture with the picked files in one write, because decoding them
+ * is the peak of memory use and so the likeliest moment for a kill.
+ */
 async function recordPickedFiles(
-  session: Session,
+  { drafts }: Session,
   draft: Draft,
   target: CaptureTarget,
-  files: PickedFile[],
+  pendingFiles: Promise<PickedFile[]>,
 ): Promise<PickedFile[]> {
-  await updatePendingImports(session, draft.id, (imports) => [
-    ...imports,
-    ...files.map((file) => ({ target, file })),
-  ]);
-  return files;
+  let files: PickedFile[] = [];
+  try {
+    files = await pendingFiles;
+    return files;
+  } finally {
+    await drafts.update(draft, (current) =>
+      changePendingImports({ ...current, pendingCapture: null }, (imports) => [
+        ...imports,
+        ...files.map((file) => ({ target, file })),
+      ]),
+    );
+  }
 }
 
 /** Imports what `getFiles` returns. It continues after its screen closes, and never rejects. */
@@ -50,34 +67,22 @@ async function importFiles(
 ): Promise<void> {
   const { fileImports } = session;
   const location = { draftId: draft.id, section: target.section };
-  const addImport = (entry: FileImport): void =>
-    fileImports.setState((entries) => [...entries, entry], true);
-  const removeImports = (isMatch: (entry: FileImport) => boolean): void =>
-    fileImports.setState((entries) => entries.filter((entry) => !isMatch(entry)), true);
   const reportError = (error: unknown): void =>
-    addImport({ ...location, error: getErrorDetails(error) });
+    addImport(fileImports, { ...location, error: getErrorDetails(error) });
 
   async function runImport(file: PickedFile): Promise<void> {
     const conversion = { ...location, error: null };
-    addImport(conversion);
+    addImport(fileImports, conversion);
     await runExclusively(() => importFile(session, draft, target, file)).catch(reportError);
     await updatePendingImports(session, draft.id, (imports) =>
       imports.filter((entry) => entry.file !== file),
     );
-    removeImports((entry) => entry === conversion);
+    removeImports(fileImports, (entry) => entry === conversion);
     session.ports.fileSystem.releaseUri(file.uri);
   }
 
-  removeImports(({ error }) => error !== null);
+  clearImportErrors(fileImports, draft.id, target.section);
   await getFiles().then((files) => Promise.all(files.map(runImport)), reportError);
-}
-
-async function setPendingCapture(
-  session: Session,
-  draft: Draft,
-  pendingCapture: CaptureTarget | null,
-): Promise<void> {
-  await session.drafts.update(draft, (current) => ({ ...current, pendingCapture }));
 }
 
 export function captureFiles(
@@ -89,13 +94,13 @@ export function captureFiles(
   const freeCount =
     getSectionRules(target.section).maxCount - getFileKeys(draft, target.section).length;
   return importFiles(session, draft, target, async () => {
-    await setPendingCapture(session, draft, target);
-    try {
-      const files = await pickFiles(source, target.replacedKey ? 1 : freeCount);
-      return await recordPickedFiles(session, draft, target, files);
-    } finally {
-      await setPendingCapture(session, draft, null);
-    }
+    const cameraOpenedAt = source === "camera" ? Date.now() : undefined;
+    await session.drafts.update(draft, (current) => ({
+      ...current,
+      pendingCapture: { ...target, cameraOpenedAt },
+    }));
+    const maxCount = target.replacedKey ? 1 : freeCount;
+    return recordPickedFiles(session, draft, target, pickFiles(source, maxCount));
   });
 }
 
@@ -103,12 +108,12 @@ export function captureFiles(
 export function resumeCapture(
   session: Session,
   draft: Draft,
-  target: CaptureTarget,
+  { cameraOpenedAt, ...target }: PendingCapture,
 ): Promise<void> {
-  return importFiles(session, draft, target, async () => {
-    await setPendingCapture(session, draft, null);
-    return recordPickedFiles(session, draft, target, await recoverPickedFiles());
-  });
+  const { fileSystem } = session.ports;
+  return importFiles(session, draft, target, () =>
+    recordPickedFiles(session, draft, target, recoverPickedFiles(fileSystem, cameraOpenedAt)),
+  );
 }
 
 /** Converts the files that a kill interrupted. Each is tried only once more, in case it caused the kill. */

@@ -26,10 +26,17 @@ const PROFILES: Record<FileKind, ImageProfile> = {
 };
 const QUALITY_STEPS = [0.7, 0.55, 0.4, 0.3];
 const DOWNSCALE_FACTOR = 0.7;
+const MIN_PAGE_SHORT_SIDE = 720;
+/** The largest texture that every Android phone can draw. */
+const MAX_LONG_SIDE = 4096;
 
 interface EncodedImage {
   uri: string;
   bytes: Uint8Array;
+}
+
+function getLongSide({ width, height }: { width: number; height: number }): number {
+  return Math.max(width, height);
 }
 
 async function renderImage(
@@ -41,7 +48,7 @@ async function renderImage(
   const source = await Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide });
   const context = ImageManipulator.manipulate(source);
   try {
-    if (Math.max(source.width, source.height) > longSide) {
+    if (getLongSide(source) > longSide) {
       context.resize(source.width >= source.height ? { width: longSide } : { height: longSide });
     }
     if (rotationDegrees !== 0) context.rotate(rotationDegrees);
@@ -52,6 +59,20 @@ async function renderImage(
     // `loadAsync` has no cache option, and its copy of a document would outlive a sign-out.
     await Image.clearDiskCache();
   }
+}
+
+/** Renders a scrolling screenshot again with a longer side, since its text would be too small. */
+async function renderLegibleImage(
+  uri: string,
+  profile: ImageProfile,
+  rotationDegrees: number,
+): Promise<ImageRef> {
+  const image = await renderImage(uri, profile.longSide, rotationDegrees);
+  const aspectRatio = getLongSide(image) / Math.min(image.width, image.height);
+  const longSide = Math.min(Math.round(MIN_PAGE_SHORT_SIDE * aspectRatio), MAX_LONG_SIDE);
+  if (profile !== PAGE_PROFILE || longSide <= profile.longSide) return image;
+  image.release();
+  return renderImage(uri, longSide, rotationDegrees);
 }
 
 /** Resolves to null if even the lowest quality exceeds `maxBytes`. */
@@ -78,11 +99,11 @@ export async function convertImage(
   rotationDegrees = 0,
 ): Promise<EncodedImage> {
   const profile = PROFILES[kind];
-  let longSide = profile.longSide;
+  let image = await renderLegibleImage(uri, profile, rotationDegrees);
   while (true) {
-    const image = await renderImage(uri, longSide, rotationDegrees);
+    const nextLongSide = Math.round(getLongSide(image) * DOWNSCALE_FACTOR);
     const encoded = await encodeImage(fileSystem, image, profile).finally(() => image.release());
     if (encoded) return encoded;
-    longSide = Math.round(longSide * DOWNSCALE_FACTOR);
+    image = await renderImage(uri, nextLongSide, rotationDegrees);
   }
 }

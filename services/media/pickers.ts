@@ -1,13 +1,20 @@
+import { reloadAppAsync } from "expo";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { AppError } from "@/domain/app-error";
+import type { EpochMs } from "@/types/common";
 import type { CaptureSource, PickedFile } from "@/types/drafts";
 import type { ErrorCode } from "@/types/errors";
+import type { FileSystem } from "@/types/ports";
+
+function getFileName(uri: string): string {
+  return uri.slice(uri.lastIndexOf("/") + 1);
+}
 
 function listPickedImages(result: ImagePicker.ImagePickerResult): PickedFile[] {
   return (result.assets ?? []).map(({ uri, fileName }) => ({
     uri,
-    name: fileName ?? uri.slice(uri.lastIndexOf("/") + 1),
+    name: fileName ?? getFileName(uri),
   }));
 }
 
@@ -45,14 +52,32 @@ async function pickDocument(): Promise<PickedFile[]> {
   return (result.assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
 
-/** Resolves to an empty list if the user cancels. */
-export function pickFiles(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
+let openPickerCount = 0;
+
+function openPicker(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
   if (source === "camera") return takePhoto();
   return source === "gallery" ? pickFromGallery(maxCount) : pickDocument();
 }
 
-/** Returns what the user picked while Android had destroyed the app's activity. */
-export async function recoverPickedFiles(): Promise<PickedFile[]> {
+/** Resolves to an empty list if the user cancels. */
+export function pickFiles(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
+  openPickerCount += 1;
+  return openPicker(source, maxCount).finally(() => (openPickerCount -= 1));
+}
+
+/** Returns what the user picked while Android had closed the app. Rejects if there is nothing. */
+export async function recoverPickedFiles(
+  fileSystem: FileSystem,
+  cameraOpenedAt: EpochMs | undefined,
+): Promise<PickedFile[]> {
   const result = await ImagePicker.getPendingResultAsync();
-  return result && "assets" in result ? listPickedImages(result) : [];
+  if (result && "assets" in result) return listPickedImages(result);
+
+  // The picker has no result after a low-memory kill, but the camera app has written its file.
+  const uri =
+    cameraOpenedAt === undefined ? null : await fileSystem.claimCameraPhoto(cameraOpenedAt);
+  // If only the activity was destroyed, the picker waits forever and cancels every later launch.
+  if (openPickerCount > 0) await reloadAppAsync("a picker outlived its activity");
+  if (uri === null) throw new AppError("capture_interrupted", "the picker's result was lost");
+  return [{ uri, name: getFileName(uri) }];
 }

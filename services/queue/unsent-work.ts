@@ -3,15 +3,17 @@ import { filterItems, getOrderKey, listDraftFileKeys, listTaskFileKeys } from "@
 import type { Draft } from "@/types/drafts";
 import type { QueuedCall, QueueItem } from "@/types/queue";
 import { ignoreError } from "../ignore-error";
+import { clearImportErrors } from "../media/file-imports";
 import type { Session } from "../session";
 
 // Work moves between the drafts and the queue. It is always written to its destination first.
 
 export async function submitDraft(
-  { queue, drafts }: Session,
+  { queue, drafts, fileImports }: Session,
   call: Extract<QueuedCall, { draft: Draft }>,
 ): Promise<void> {
   await queue.add(call);
+  clearImportErrors(fileImports, call.draft.id);
   // The call is queued, and reporting a failure would make the user submit it again.
   await drafts.remove(call.draft.id).catch(ignoreError);
 }
@@ -39,6 +41,9 @@ export async function restoreDraft(
   item: QueueItem,
   draft: Draft,
 ): Promise<Draft> {
+  if (serializeInput(drafts.resolve(draft)) !== serializeInput(draft))
+    throw new AppError("newer_draft", `draft ${draft.id} would overwrite a newer one`);
+
   // The user has now seen the conflict, so the next save starts from the server's revision.
   const revision = item.error?.params.revision;
   const restored: Draft =
@@ -70,6 +75,7 @@ export async function discardFiles({ queue, media }: Session, fileKeys: string[]
 }
 
 export async function discardDraft(session: Session, draft: Draft): Promise<void> {
+  clearImportErrors(session.fileImports, draft.id);
   await session.drafts.remove(draft.id);
   await discardFiles(session, listDraftFileKeys(draft));
 }

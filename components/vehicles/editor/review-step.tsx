@@ -20,6 +20,7 @@ import { useToday } from "@/hooks/use-clock";
 import type { Day } from "@/types/common";
 import { VEHICLE_DOCUMENT_KINDS } from "@/types/documents";
 import { describeDetails } from "../vehicle-summary";
+import { RefusedFiles } from "./refused-files";
 import { type StepProps, StepScreen } from "./step-screen";
 
 function describeDocument(
@@ -129,6 +130,7 @@ export function ReviewStep({ editor }: StepProps): ReactNode {
   );
   return (
     <StepScreen editor={editor} footer={footer}>
+      <RefusedFiles editor={editor} />
       <SubmissionSummary editor={editor} submission={result} />
     </StepScreen>
   );

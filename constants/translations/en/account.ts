@@ -4,6 +4,7 @@ export const signIn = {
   phone: "Mobile number",
   phoneHint: "We will send a 6-digit code by SMS.",
   sendCode: "Send code",
+  haveCode: "I already have a code",
   codeTitle: "Enter the code",
   codeSent: "We sent a code to {{phone}}. It works for 10 minutes.",
   code: "6-digit code",

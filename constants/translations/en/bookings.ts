@@ -93,6 +93,9 @@ export const trip = {
   unusualDistance:
     "That is {{km, number}} km, and the quote was for {{quotedKm, number}} km. Check both readings.",
   confirmDistance: "Yes, the trip was {{km, number}} km",
+  unusualCharges:
+    "Tolls and tax come to {{charges, rupees}}, which is more than the fare. Type one total in each field.",
+  confirmCharges: "Yes, tolls and tax were {{charges, rupees}}",
   paymentQuestion: "How did the customer pay {{amount, rupees}}?",
   startFigures: "Odometer {{odoStart, number}}",
   endFigures:

@@ -4,6 +4,7 @@ export const errors = {
   offline: "This needs a connection. Try again when you are online.",
   storage_full:
     "Your phone's storage is full, so this is not saved. Free some space and try again.",
+  newer_draft: "You have a newer draft of this. Send or discard that draft first.",
   unauthenticated: "Please sign in again.",
   forbidden: "This account is not allowed to do that.",
   not_found: "We could not find this. It may have been deleted.",
@@ -21,6 +22,7 @@ export const errors = {
     "We need the camera to photograph your papers and vehicle. Allow it in your phone's settings.",
   photos_denied:
     "We need your photos to pick pictures of your papers and vehicle. Allow it in your phone's settings.",
+  capture_interrupted: "The app closed before your last picture or file arrived. Add it again.",
   file_empty: "{{name}} is empty. Pick it again or take a new photo.",
   image_unreadable: "{{name}} is not a picture we can read. Pick another or take a new photo.",
   not_a_pdf: "{{name}} is not a real PDF or picture. Save it as a PDF, or photograph the paper.",

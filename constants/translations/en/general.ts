@@ -52,6 +52,7 @@ export const sync = {
   offline: "You are offline. Showing saved data.",
   pending: "Pending sync",
   unsent: "Not sent yet",
+  reminder: "A paper or another change is still on this phone. Open the app to send it.",
   notSaved: "Not saved",
   willRetry: "It did not go through yet. We will keep trying.",
   alreadyDriven: "I already drove this trip",

@@ -1,5 +1,7 @@
 export const vehicles = {
   title: "Vehicles",
+  titleUrgent_one: "Vehicles, {{count}} needs attention",
+  titleUrgent_other: "Vehicles, {{count}} need attention",
   add: "Add vehicle",
   emptyTitle: "Add your first vehicle",
   emptyText: "Keep its RC, insurance, fitness and permit at hand. It works without a signal too.",
@@ -79,6 +81,7 @@ export const editor = {
   notAdded: "Not added yet",
   incomplete: "The vehicle stays a draft until all four papers are sent.",
   invalidStep: "“{{step}}” is incomplete or out of date.",
+  openNamedStep: "Open “{{step}}”",
   openStep: "Open that step",
   steps: {
     details: "Vehicle details",

@@ -4,6 +4,7 @@ export const signIn = {
   phone: "मोबाइल नंबर",
   phoneHint: "हम SMS से 6 अंकों का कोड भेजेंगे।",
   sendCode: "कोड भेजें",
+  haveCode: "मेरे पास कोड आ चुका है",
   codeTitle: "कोड डालें",
   codeSent: "हमने {{phone}} पर कोड भेजा है। यह 10 मिनट चलेगा।",
   code: "6 अंकों का कोड",

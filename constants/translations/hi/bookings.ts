@@ -88,6 +88,9 @@ export const trip = {
   unusualDistance:
     "यह {{km, number}} किमी बनता है, जबकि बुकिंग {{quotedKm, number}} किमी की थी। दोनों रीडिंग जाँचें।",
   confirmDistance: "हाँ, ट्रिप {{km, number}} किमी की थी",
+  unusualCharges:
+    "टोल और टैक्स मिलाकर {{charges, rupees}} बनते हैं, जो किराये से ज़्यादा है। हर खाने में एक ही कुल रकम लिखें।",
+  confirmCharges: "हाँ, टोल और टैक्स {{charges, rupees}} थे",
   paymentQuestion: "ग्राहक ने {{amount, rupees}} कैसे दिए?",
   startFigures: "मीटर {{odoStart, number}}",
   endFigures:

@@ -1,5 +1,7 @@
 export const vehicles = {
   title: "गाड़ियाँ",
+  titleUrgent_one: "गाड़ियाँ, {{count}} पर ध्यान दें",
+  titleUrgent_other: "गाड़ियाँ, {{count}} पर ध्यान दें",
   add: "गाड़ी जोड़ें",
   emptyTitle: "अपनी पहली गाड़ी जोड़ें",
   emptyText: "उसकी RC, बीमा, फ़िटनेस और परमिट पास रखें। यह बिना नेटवर्क के भी हो जाता है।",
@@ -73,6 +75,7 @@ export const editor = {
   notAdded: "अभी नहीं जोड़ा",
   incomplete: "चारों कागज़ भेजने तक गाड़ी अधूरी रहेगी।",
   invalidStep: "“{{step}}” वाला चरण अधूरा है या पुराना हो गया है।",
+  openNamedStep: "“{{step}}” खोलें",
   openStep: "वह चरण खोलें",
   steps: {
     details: "गाड़ी की जानकारी",

@@ -59,7 +59,7 @@ export const ImageManipulator = {
       rotate(degrees) {
         if (degrees % 180 !== 0) [width, height] = [height, width];
       },
-      renderAsync: async () => createSharedObject({ saveAsync }),
+      renderAsync: async () => createSharedObject({ width, height, saveAsync }),
     });
   },
 };

@@ -1,20 +1,27 @@
 import { screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
-import { writeImageFile } from "../fakes/images";
+import { applyTripAction } from "@/domain/trips";
+import { VEHICLE_DOCUMENT_KINDS } from "@/types/documents";
+import { setRecords } from "../fakes/firestore";
+import { writeCacheFile, writeImageFile } from "../fakes/images";
 import {
-  getPendingResultAsync,
   launchCameraAsync,
+  launchImageLibraryAsync,
+  reloadAppAsync,
   requestCameraPermissionsAsync,
+  writeCameraFile,
 } from "../fakes/pickers";
 import {
   launchApp,
   openRoute,
   pressAndroidBack,
   pressButton,
+  runAndRender,
   signInAsPartner,
   t,
   typeText,
 } from "../support/app";
+import { BOOKING, NOW } from "../support/records";
 
 beforeEach(async () => {
   signInAsPartner();
@@ -59,13 +66,33 @@ describe("the vehicle editor's Photos step", () => {
     expect(screen.getByLabelText(t("editor.makeModel"))).toHaveDisplayValue("Honda Cit");
   });
 
-  test("reopens with the photo after the app is killed behind the camera", async () => {
-    launchCameraAsync.mockReturnValue(new Promise(() => {}));
-    await pressButton(t("media.sources.camera"));
-    screen.unmount();
-    getPendingResultAsync.mockResolvedValue({ assets: [{ uri: writeImageFile() }] });
-    await launchApp(t("editor.steps.photos"));
-    expect(await screen.findByText(t("media.photoNumber", { number: 1 }))).toBeOnTheScreen();
+  test("names a refused photo again in the review", async () => {
+    const assets = [{ uri: writeImageFile() }, { uri: writeCacheFile(""), fileName: "side.jpg" }];
+    launchImageLibraryAsync.mockResolvedValue({ assets });
+    await pressButton(t("media.sources.gallery"));
+    await pressButton(t("editor.continue"));
+    for (let index = 0; index < VEHICLE_DOCUMENT_KINDS.length; index += 1)
+      await pressButton(t("editor.skip"));
+    expect(screen.getByRole("heading", { name: t("editor.steps.review") })).toBeOnTheScreen();
+    expect(screen.getByText(t("errors.file_empty", { name: "side.jpg" }))).toBeOnTheScreen();
+  });
+
+  describe("after its activity is destroyed behind the camera", () => {
+    beforeEach(async () => {
+      launchCameraAsync.mockReturnValue(new Promise(() => {}));
+      await pressButton(t("media.sources.camera"));
+      screen.unmount();
+      writeCameraFile({ modifiedAt: Date.now() + 5000 });
+      await launchApp(t("editor.steps.photos"));
+    });
+
+    test("reopens with the photo", async () => {
+      expect(await screen.findByText(t("media.photoNumber", { number: 1 }))).toBeOnTheScreen();
+    });
+
+    test("reloads the app to release the picker", () => {
+      expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    });
   });
 });
 
@@ -75,4 +102,14 @@ test("Back asks before it closes a form that has no draft", async () => {
   await pressBack();
   await pressButton(t("common.keepEditing"));
   expect(screen.getByLabelText(t("settings.upiId"))).toHaveDisplayValue("sample@ybl");
+});
+
+test("two tolls that were typed as one amount are questioned", async () => {
+  const start = { type: "start", tappedAt: NOW, odoStart: 1000 };
+  await runAndRender(() => setRecords("bookings", [applyTripAction(BOOKING, start)]));
+  await openRoute("/bookings/booking-1/end");
+  await typeText(t("trip.odoEnd"), "1150");
+  await typeText(t("trip.tolls"), "120,150");
+  const label = t("trip.confirmCharges", { charges: 120_150 });
+  expect(screen.getByRole("button", { name: label })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { Paths } from "expo-file-system";
 import { MAX_IMAGE_BYTES, MAX_PDF_BYTES, MAX_THUMBNAIL_BYTES } from "@/constants/limits";
 import { getFileKeys } from "@/domain/drafts";
 import { getThumbnailKey } from "@/domain/files";
-import { resumeCapture, resumeImports, rotateFile } from "@/services/media/capture";
+import { rotateFile } from "@/services/media/capture";
 import { discardDraft } from "@/services/queue/unsent-work";
 import { server } from "../fakes/functions-server";
 import { images, writeImageFile } from "../fakes/images";
@@ -13,7 +13,6 @@ import {
   DRAFT,
   listDrafts,
   pickFile,
-  restartSession,
   startSession,
   takePhoto,
 } from "../support/session";
@@ -47,6 +46,24 @@ describe("a picked image", () => {
   test("of 50 MP is stored as a page of 2,000 pixels", async () => {
     await takePhoto(session, "rc", writeImageFile({ width: 6120, height: 8160 }));
     expect(await readImage(listFileKeys("rc")[0])).toMatchObject({ width: 1500, height: 2000 });
+  });
+
+  test.each([
+    [
+      { width: 1080, height: 4800 },
+      { width: 720, height: 3200 },
+    ],
+    [
+      { width: 1080, height: 7000 },
+      { width: 632, height: 4096 },
+    ],
+    [
+      { width: 300, height: 1500 },
+      { width: 300, height: 1500 },
+    ],
+  ])("that is a scrolling screenshot of %j stays legible at %j", async (size, expectedSize) => {
+    await takePhoto(session, "rc", writeImageFile(size));
+    expect(await readImage(listFileKeys("rc")[0])).toMatchObject(expectedSize);
   });
 
   test("that compresses badly is scaled down until it and its thumbnail fit", async () => {
@@ -134,6 +151,25 @@ describe("a picked file", () => {
   });
 });
 
+describe("the error of a refused file", () => {
+  beforeEach(() => pickFile(session, "page.jpg", ""));
+
+  test("stays when another section gets a file", async () => {
+    await takePhoto(session, "permit");
+    expect(listErrors()).toMatchObject([{ code: "file_empty" }]);
+  });
+
+  test("is cleared when its own section gets a file", async () => {
+    await takePhoto(session, "insurance");
+    expect(listErrors()).toEqual([]);
+  });
+
+  test("is cleared with its draft", async () => {
+    await discardDraft(session, DRAFT);
+    expect(listErrors()).toEqual([]);
+  });
+});
+
 describe("permissions", () => {
   test.each([
     ["camera", "camera_denied", pickers.requestCameraPermissionsAsync],
@@ -152,49 +188,4 @@ describe("permissions", () => {
     await addFiles(session, "rc", "camera");
     expect(listErrors()).toMatchObject([{ code }]);
   });
-});
-
-describe("after Android kills the app behind the camera", () => {
-  async function restartAndResume() {
-    pickers.launchCameraAsync.mockReturnValue(new Promise(() => {}));
-    void addFiles(session, "permit", "camera");
-    await advanceTime();
-    session = await restartSession(session);
-    const [draft] = listDrafts(session);
-    await resumeCapture(session, draft, draft.pendingCapture);
-  }
-
-  test("the photo reaches the section that asked for it", async () => {
-    pickers.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: writeImageFile() }] });
-    await restartAndResume();
-    expect(listDrafts(session)).toEqual([{ ...DRAFT, fileKeys: { permit: [expect.any(String)] } }]);
-  });
-
-  test("the typed input stays if no photo was taken", async () => {
-    await restartAndResume();
-    expect(listDrafts(session)).toEqual([DRAFT]);
-  });
-});
-
-test("a picked photo is converted after a kill during its conversion", async () => {
-  const pendingImports = [
-    {
-      target: { section: "rc", replacedKey: null },
-      file: { uri: writeImageFile(), name: "photo.jpg" },
-    },
-  ];
-  await session.drafts.save({ ...DRAFT, pendingImports });
-  session = await restartSession(session);
-  await resumeImports(session, listDrafts(session)[0]);
-  expect(listDrafts(session)).toEqual([{ ...DRAFT, fileKeys: { rc: [expect.any(String)] } }]);
-});
-
-test("a picked photo is recorded in the draft before its conversion", async () => {
-  const recordedUris = new Set();
-  session.drafts.store.subscribe(({ drafts }) =>
-    recordedUris.add(drafts[DRAFT.id].pendingImports?.[0].file.uri),
-  );
-  const uri = writeImageFile();
-  await takePhoto(session, "rc", uri);
-  expect(recordedUris).toContain(uri);
 });

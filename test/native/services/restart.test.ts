@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { restoreDraft } from "@/services/queue/unsent-work";
 import { storage } from "../fakes/async-storage";
 import { server } from "../fakes/functions-server";
 import { setConnected } from "../fakes/network";
@@ -88,12 +89,28 @@ test("a trip takes effect once and in order, whichever write the app is killed a
   }
 });
 
-test("a newer draft stays beside the queued save of the same vehicle", async () => {
-  await fillListing(session);
-  await submitListing(session);
-  const newerDraft = { ...listQueueItems(session).at(-1).task.draft, forms: {} };
-  await session.drafts.save(newerDraft);
-  expect(listDrafts(await restartSession(session))).toEqual([newerDraft]);
+describe("a draft that is newer than the queued save of its vehicle", () => {
+  let item;
+  let newerDraft;
+
+  beforeEach(async () => {
+    await fillListing(session);
+    await submitListing(session);
+    item = listQueueItems(session).at(-1);
+    newerDraft = { ...item.task.draft, forms: {} };
+    await session.drafts.save(newerDraft);
+  });
+
+  test("stays after a restart", async () => {
+    expect(listDrafts(await restartSession(session))).toEqual([newerDraft]);
+  });
+
+  test("is not overwritten by editing the queued save", async () => {
+    await expect(restoreDraft(session, item, item.task.draft)).rejects.toMatchObject({
+      code: "newer_draft",
+    });
+    expect(listDrafts(session)).toEqual([newerDraft]);
+  });
 });
 
 test("a task queued after a restart stays behind the older ones", async () => {

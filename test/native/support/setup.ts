@@ -8,7 +8,7 @@ import { handleRequest, resetServer } from "../fakes/functions-server";
 import { resetImages } from "../fakes/images";
 import { resetNetwork } from "../fakes/network";
 import { resetNotifications } from "../fakes/notifications";
-import { resetPickers } from "../fakes/pickers";
+import { reloadAppAsync, resetPickers } from "../fakes/pickers";
 import { NOW } from "./records";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -36,6 +36,7 @@ jest.mock("react-native-maps", () => ({
 }));
 
 axios.defaults.adapter = handleRequest;
+globalThis.expo.reloadAppAsync = reloadAppAsync;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
