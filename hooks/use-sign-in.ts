@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useDevice } from "@/context/device-context";
-import { requestSignInCode, type SignInChallenge } from "@/services/sign-in";
+import { createChallenge, requestSignInCode, type SignInChallenge } from "@/services/sign-in";
 import { type Action, useAction } from "./use-action";
 import { useBackHandler } from "./use-navigation";
 
@@ -8,6 +8,8 @@ export interface SignIn {
   /** Null until a code has been sent. */
   challenge: SignInChallenge | null;
   requestCode: Action<[phone: string]>;
+  /** For a code that arrived although the reply was lost or the app was closed. */
+  enterExistingCode(phone: string): void;
   changePhone(): void;
 }
 
@@ -17,7 +19,9 @@ export function useSignIn(): SignIn {
   const requestCode = useAction(async (phone: string) =>
     setChallenge(await requestSignInCode(device, phone)),
   );
+  const enterExistingCode = (phone: string): void =>
+    setChallenge(createChallenge(device, phone, 0));
   const changePhone = (): void => setChallenge(null);
   useBackHandler(challenge ? changePhone : null);
-  return { challenge, requestCode, changePhone };
+  return { challenge, requestCode, enterExistingCode, changePhone };
 }

@@ -10,12 +10,8 @@ export interface SignInChallenge {
   submitCode(code: string): Promise<void>;
 }
 
-export async function requestSignInCode(device: Device, phone: string): Promise<SignInChallenge> {
+export function createChallenge(device: Device, phone: string, resendAt: EpochMs): SignInChallenge {
   const callFunction = createFunctionClient(device, null);
-  const { resendAt } = await callFunction("requestOtp", {
-    phone,
-    language: device.preferences.getState().language,
-  });
   // A code works once, so its token is kept for a retry of the second request.
   let token: string | null = null;
   return {
@@ -30,4 +26,11 @@ export async function requestSignInCode(device: Device, phone: string): Promise<
       }
     },
   };
+}
+
+export async function requestSignInCode(device: Device, phone: string): Promise<SignInChallenge> {
+  const callFunction = createFunctionClient(device, null);
+  const { language } = device.preferences.getState();
+  const { resendAt } = await callFunction("requestOtp", { phone, language });
+  return createChallenge(device, phone, resendAt);
 }

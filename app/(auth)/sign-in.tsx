@@ -12,6 +12,6 @@ export default function SignInRoute(): ReactNode {
   const signIn = useSignIn();
   const phoneForm = useSchemaForm(schema, { phone: "" });
   const { challenge } = signIn;
-  if (!challenge) return <PhoneStep form={phoneForm} requestCode={signIn.requestCode} />;
+  if (!challenge) return <PhoneStep {...signIn} form={phoneForm} />;
   return <CodeStep key={challenge.resendAt} {...signIn} challenge={challenge} />;
 }

@@ -6,17 +6,17 @@ import { SubmitButton } from "@/components/forms/submit-button";
 import { TextField } from "@/components/forms/text-field";
 import { Screen } from "@/components/layout/screen";
 import { CallSupportButton } from "@/components/support/call-support-button";
+import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { Form } from "@/hooks/use-schema-form";
 import type { SignIn } from "@/hooks/use-sign-in";
 import { LanguageChoices } from "./language-choices";
 
-interface Props {
+interface Props extends SignIn {
   form: Form<{ phone: string }, { phone: string }>;
-  requestCode: SignIn["requestCode"];
 }
 
-export function PhoneStep({ form, requestCode }: Props): ReactNode {
+export function PhoneStep({ form, requestCode, enterExistingCode }: Props): ReactNode {
   const { t } = useTranslation();
   const submitButton = (
     <SubmitButton
@@ -47,6 +47,11 @@ export function PhoneStep({ form, requestCode }: Props): ReactNode {
         hint={t("signIn.phoneHint")}
         inputMode="tel"
         autoComplete="tel"
+      />
+      <Button
+        label={t("signIn.haveCode")}
+        variant="plain"
+        onPress={form.handleSubmit(({ phone }) => enterExistingCode(phone))}
       />
       <CallSupportButton />
     </Screen>

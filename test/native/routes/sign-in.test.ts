@@ -1,5 +1,5 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
+import { storage } from "../fakes/async-storage";
 import { auth, setSignedInUser } from "../fakes/firebase-auth";
 import { setRecords } from "../fakes/firestore";
 import { dropConnection, server } from "../fakes/functions-server";
@@ -18,8 +18,17 @@ async function signIn() {
   await pressButton(t("signIn.verify"));
 }
 
-test("the entry keeps the sign-in in AsyncStorage, for the configured project", () => {
-  expect(auth.persistence.storage).toBe(AsyncStorage);
+test("the entry keeps the sign-in in AsyncStorage", async () => {
+  await auth.persistence.storage.setItem("user", "partner-1");
+  expect(storage.entries).toEqual({ user: "partner-1" });
+});
+
+test("full storage does not fail Auth's write of the stored user", async () => {
+  storage.isFull = true;
+  await expect(auth.persistence.storage.setItem("user", "partner-1")).resolves.toBeUndefined();
+});
+
+test("the entry signs in to the configured project", () => {
   expect(auth.app.options).toEqual({
     apiKey: "example-api-key",
     projectId: "example-project",
@@ -48,6 +57,17 @@ test("an unreachable function is reported, and the typed number stays", async ()
   await requestCode();
   expect(screen.getByText(t("errors.network"))).toBeOnTheScreen();
   expect(screen.getByLabelText(t("signIn.phone"))).toHaveDisplayValue("+91 90000 48210");
+});
+
+test("a code that has already arrived is entered without requesting another", async () => {
+  await launchApp(t("signIn.headline"));
+  await typeText(t("signIn.phone"), "90000 48210");
+  await pressButton(t("signIn.haveCode"));
+  await typeText(t("signIn.code"), "123456");
+  await pressButton(t("signIn.verify"));
+  expect(server.requests).toMatchObject([
+    { name: "verifyOtp", input: { phone: "9000048210", code: "123456" } },
+  ]);
 });
 
 test("a new number opens Profile setup", async () => {
