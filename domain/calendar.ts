@@ -28,6 +28,9 @@ function findMonthNumber(word: string): number {
 /** Splits a date into its parts, ordered day, month, year. */
 function splitDate(text: string): string[] {
   if (/^(\d{6}|\d{8})$/.test(text)) return [text.slice(0, 2), text.slice(2, 4), text.slice(4)];
+  // Android drops the slash that the field inserts if the next key arrives first.
+  const withoutSecondSlash = /^(\d\d?)\/(\d\d)(\d{4})$/.exec(text);
+  if (withoutSecondSlash) return withoutSecondSlash.slice(1);
 
   const parts = text.replace(/(\d)(st|nd|rd|th)\b/, "$1").match(/\d+|[^\d ,./'’-]+/g) ?? [];
   const [first = "", second = "", ...rest] = parts;

@@ -11,6 +11,8 @@ test.each([
   { input: "Sept 7, 2027", day: "2027-09-07", why: "a month name first" },
   { input: "07JAN27", day: "2027-01-07", why: "no separators around a month name" },
   { input: "070127", day: "2027-01-07", why: "six digits" },
+  { input: "07/012028", day: "2028-01-07", why: "a missing second slash" },
+  { input: "07/2028", why: "a month and year alone" },
   { input: "07/01/2027/1", why: "a fourth part" },
   { input: "7 Ju 2027", why: "an abbreviation of two months" },
 ])("parseDay: $why", ({ input, day }) => {
