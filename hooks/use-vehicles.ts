@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { parsePlateSearch } from "@/domain/plate";
 import { getOrderKey } from "@/domain/queue";
@@ -37,8 +38,16 @@ export function useDuplicateVehicle(plate: string | null, vehicleId: string): Ve
   );
 }
 
-export function useVehicleCounts(): RecordResult<VehicleCounts> {
-  return useLiveRecord({ collection: "vehicleCounts", key: useSession().accountId });
+/** Returns null while loading, and for a fleet driver. */
+export function useVehicleCounts(): VehicleCounts | null {
+  const { partner } = useAccount();
+  return useLiveRecord(partner && { collection: "vehicleCounts", key: partner.id }).record;
+}
+
+/** Counts the vehicles that need an action or a renewal, in the whole fleet. */
+export function useUrgentVehicleCount(): number {
+  const counts = useVehicleCounts();
+  return (counts?.action_needed ?? 0) + (counts?.expiring ?? 0);
 }
 
 interface FleetBoard {

@@ -4,11 +4,19 @@ import { useTranslation } from "react-i18next";
 import { TabBar } from "@/components/layout/tab-bar";
 import { useAccount } from "@/context/account-context";
 import { useOpenRequestCount } from "@/hooks/use-booking-counts";
+import { useUrgentVehicleCount } from "@/hooks/use-vehicles";
+
+const MAX_BADGE_COUNT = 99;
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const isPartner = useAccount().partner !== null;
   const requestCount = useOpenRequestCount() ?? "0";
+  const vehicleCount = useUrgentVehicleCount();
+  const vehicleBadge = vehicleCount > 0 && {
+    tabBarBadge: vehicleCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : vehicleCount,
+    tabBarAccessibilityLabel: t("vehicles.titleUrgent", { count: vehicleCount }),
+  };
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -16,7 +24,7 @@ export default function TabsLayout(): ReactNode {
         options={{ title: t(isPartner ? "home.title" : "bookings.driverTitle") }}
       />
       <Tabs.Protected guard={isPartner}>
-        <Tabs.Screen name="vehicles" options={{ title: t("vehicles.title") }} />
+        <Tabs.Screen name="vehicles" options={{ title: t("vehicles.title"), ...vehicleBadge }} />
         <Tabs.Screen
           name="requests"
           options={{

@@ -21,13 +21,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       <BlurView intensity={60} tint="dark" style={StyleSheet.absoluteFill} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
-          const { title, tabBarBadge } = descriptors[route.key]?.options ?? {};
+          const { title, tabBarBadge, tabBarAccessibilityLabel } =
+            descriptors[route.key]?.options ?? {};
           const isSelected = index === state.index;
           const color = isSelected ? "primary" : "secondary";
           return (
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={tabBarAccessibilityLabel}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}

@@ -23,7 +23,7 @@ interface Props {
 
 export function BoardFilters({ selected, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
-  const counts = useVehicleCounts().record;
+  const counts = useVehicleCounts();
   return (
     <Row wraps align="stretch">
       {URGENCY_LEVELS.map((urgency) => {
