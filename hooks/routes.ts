@@ -43,6 +43,7 @@ const SCREEN_PATHS = {
   driverDocuments: "/documents",
   drivers: "/drivers",
   support: "/support",
+  sync: "/sync",
 };
 
 export function getTargetPath(target: NotificationTarget): string {

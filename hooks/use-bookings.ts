@@ -1,6 +1,7 @@
 import { useAccount } from "@/context/account-context";
 import { getBookingPhase } from "@/domain/bookings";
 import { isVehicleKind } from "@/domain/document-kinds";
+import { removeDuplicates } from "@/domain/records";
 import { getLapseTime, isTripUncovered } from "@/domain/trip-coverage";
 import { applyTripAction } from "@/domain/trips";
 import { MINUTE_MS } from "@/constants/time";
@@ -13,12 +14,18 @@ import type { Booking, BookingPhase } from "@/types/bookings";
 import type { OwnedDocument } from "@/types/documents";
 import type { NamedTask, QueueItem } from "@/types/queue";
 import { useClock } from "./use-clock";
-import { type ListResult, type RecordResult, useLiveList, useRecordById } from "./use-live-list";
+import {
+  type ListResult,
+  type RecordResult,
+  useIsOffline,
+  useLiveList,
+  useRecordById,
+} from "./use-live-list";
 import { useAcknowledgedTasks, useQueuedTasks, useUnconfirmedTasks } from "./use-queue";
 
 type TripTask = NamedTask<"recordTripAction">;
 
-function useBookingScope(): BookingScope {
+export function useBookingScope(): BookingScope {
   const { id, role, partnerId } = useAccount().account;
   return { partnerId: partnerId ?? id, driverId: role === "driver" ? id : undefined };
 }
@@ -42,6 +49,22 @@ function applyTasks(booking: Booking, tasks: TripTask[]): Booking {
     .reduce((current, task) => applyTripAction(current, task.input.action), booking);
 }
 
+/** Lists the bookings that a trip action may have moved to a list that does not have them yet. */
+function useLocallyChangedBookings(): Booking[] {
+  const scope = useBookingScope();
+  const upcoming = useLiveList(selectBookings(scope, "upcoming"));
+  const ongoing = useLiveList(selectBookings(scope, "ongoing"));
+  const queuedItems = useQueuedTasks("recordTripAction");
+  const isOffline = useIsOffline();
+  const openIds = [...upcoming.items, ...ongoing.items].map(({ id }) => id);
+  // Online, an acknowledged trip that has left both open lists is in the server's Past.
+  return useUnconfirmedTasks("recordTripAction")
+    .filter(
+      (item) => isOffline || queuedItems.includes(item) || openIds.includes(item.task.booking.id),
+    )
+    .map(({ task }) => task.booking);
+}
+
 /** An expired request stays listed, marked as expired, until the server moves it to the past. */
 export function useRequests(): ListResult<Booking> {
   return useLiveList(selectBookings(useBookingScope(), "request"));
@@ -50,15 +73,9 @@ export function useRequests(): ListResult<Booking> {
 export function useBookings(phase: Exclude<BookingPhase, "request">): ListResult<Booking> {
   const list = useLiveList(selectBookings(useBookingScope(), phase));
   const tasks = useLocalTripTasks();
-  const unconfirmedItems = useUnconfirmedTasks("recordTripAction");
+  const changedBookings = useLocallyChangedBookings();
   const nextMinute = useClock((now) => Math.ceil(now / MINUTE_MS) * MINUTE_MS);
-  const bookingsById = new Map(
-    [...unconfirmedItems.map(({ task }) => task.booking), ...list.items].map((booking) => [
-      booking.id,
-      booking,
-    ]),
-  );
-  const items = [...bookingsById.values()]
+  const items = removeDuplicates([...changedBookings, ...list.items])
     .map((booking) => applyTasks(booking, tasks))
     .filter((booking) => getBookingPhase(booking, nextMinute) === phase);
   return { ...list, items, status: items.length > 0 ? "ready" : list.status };

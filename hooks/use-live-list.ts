@@ -1,8 +1,13 @@
-import { useState, useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { PAGE_SIZE } from "@/constants/limits";
 import { useSession } from "@/context/session-context";
-import type { ListSource, LiveList, LiveListState } from "@/services/live/live-lists";
+import {
+  type ListSource,
+  type LiveList,
+  type LiveListState,
+  SNAPSHOT_TIMEOUT_MS,
+} from "@/services/live/live-lists";
 import { type BookingScope, selectById } from "@/services/live/queries";
 import type { ClientCollection, ClientCollections } from "@/types/collections";
 
@@ -104,5 +109,10 @@ export function useHasSettled(lists: ListResult<unknown>[]): boolean {
   const isSettled = useIsOffline() || lists.every((list) => list.isLive || list.hasFailed);
   const [hasSettled, setHasSettled] = useState(isSettled);
   if (isSettled && !hasSettled) setHasSettled(true);
+  // A stalled connection is neither live nor offline.
+  useEffect(() => {
+    const timer = setTimeout(() => setHasSettled(true), SNAPSHOT_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return hasSettled;
 }

@@ -7,7 +7,6 @@ import type { ErrorDetails } from "@/types/errors";
 import type { NamedTask, QueueItem, QueueTask } from "@/types/queue";
 import { getDraftPath } from "./routes";
 import { type Action, useAction } from "./use-action";
-import { useIsOffline } from "./use-live-list";
 
 export function useQueueItems(): QueueItem[] {
   return useStore(useSession().queue.store, ({ items }) => items);
@@ -28,7 +27,7 @@ export function useAcknowledgedTasks<Name extends QueueTask["name"]>(
   );
 }
 
-/** The queued tasks, and while the listeners are disconnected also the acknowledged ones. */
+/** Lists the tasks whose effects the listeners may not have delivered yet. */
 export function useUnconfirmedTasks<Name extends QueueTask["name"]>(
   name: Name,
 ): QueueItem<NamedTask<Name>>[] {
@@ -36,7 +35,7 @@ export function useUnconfirmedTasks<Name extends QueueTask["name"]>(
   const acknowledged = useAcknowledgedTasks(name).filter(
     ({ id }) => !queued.some((item) => item.id === id),
   );
-  return useIsOffline() ? [...acknowledged, ...queued] : queued;
+  return [...acknowledged, ...queued];
 }
 
 /** Returns null once the file is on the server. */

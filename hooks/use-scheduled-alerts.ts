@@ -5,16 +5,18 @@ import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { type ExpiryAlert, planExpiryAlerts } from "@/domain/expiry-alerts";
 import { listExpirableDocuments } from "@/domain/owned-documents";
+import { listReminderTimes } from "@/domain/unsent-reminders";
 import { ignoreError } from "@/services/ignore-error";
 import { selectNextExpiringDrivers, selectNextExpiringVehicles } from "@/services/live/queries";
-import type { Alert } from "@/types/ports";
+import type { ScheduledAlert } from "@/types/ports";
 import type { TFunction } from "i18next";
 import { useToday } from "./use-clock";
 import { useLiveList } from "./use-live-list";
 import { useNotificationPermission } from "./use-notifications";
+import { useSyncSummary } from "./use-queue";
 import { FINAL_WARNING_DAYS } from "@/constants/limits";
 import { countDaysBetween } from "@/domain/calendar";
-import type { Day } from "@/types/common";
+import type { Day, EpochMs } from "@/types/common";
 import type { OwnedDocument } from "@/types/documents";
 
 const MAX_ALERT_LINES = 3;
@@ -29,12 +31,13 @@ function describeExpiry(t: TFunction, day: Day, { ownerLabel, state }: OwnedDocu
   return t(isFinal ? "notificationTexts.final_warning" : "notificationTexts.early_warning", params);
 }
 
-function describeExpiryAlert(t: TFunction, { day, documents }: ExpiryAlert): Alert {
+function describeExpiryAlert(t: TFunction, { day, at, documents }: ExpiryAlert): ScheduledAlert {
   const lines = documents
     .slice(0, MAX_ALERT_LINES)
     .map((document) => describeExpiry(t, day, document));
   const [first] = documents;
   return {
+    at,
     title: t("notifications.expiryTitle", { count: documents.length }),
     body: lines.join("\n"),
     target:
@@ -44,7 +47,11 @@ function describeExpiryAlert(t: TFunction, { day, documents }: ExpiryAlert): Ale
   };
 }
 
-/** Keeps the nearest expiry alerts scheduled on the device, for when the app is closed. */
+function describeReminder(t: TFunction, at: EpochMs): ScheduledAlert {
+  return { at, title: t("sync.unsent"), body: t("sync.reminder"), target: { screen: "sync" } };
+}
+
+/** Keeps alerts for the nearest expiries and for unsent work scheduled, for when the app is closed. */
 export function useScheduledAlerts(): void {
   const { ports, clock, preferences } = useSession();
   const { partner } = useAccount();
@@ -55,17 +62,29 @@ export function useScheduledAlerts(): void {
   const vehicles = useLiveList(partner && selectNextExpiringVehicles(partner.id));
   const drivers = useLiveList(partner && selectNextExpiringDrivers(partner.id));
   const isLoaded = vehicles.status === "ready" && drivers.status === "ready";
+  const hasUnsentWork = useSyncSummary().callCount > 0;
 
   useEffect(() => {
     if (!isLoaded) return;
-    const plan = planExpiryAlerts(
-      listExpirableDocuments(vehicles.items, drivers.items, today),
-      clock.getNow(),
-    );
-    const alerts = plan.map((alert) => ({
-      ...describeExpiryAlert(t, alert),
-      at: alert.at - clockOffsetMs,
-    }));
-    ports.push.replaceScheduledAlerts(alerts).catch(ignoreError);
-  }, [isLoaded, vehicles.items, drivers.items, today, clockOffsetMs, permission, ports, clock, t]);
+    const now = clock.getNow();
+    const documents = listExpirableDocuments(vehicles.items, drivers.items, today);
+    const alerts = [
+      ...(hasUnsentWork ? listReminderTimes(now) : []).map((at) => describeReminder(t, at)),
+      ...planExpiryAlerts(documents, now).map((alert) => describeExpiryAlert(t, alert)),
+    ];
+    ports.push
+      .replaceScheduledAlerts(alerts.map((alert) => ({ ...alert, at: alert.at - clockOffsetMs })))
+      .catch(ignoreError);
+  }, [
+    isLoaded,
+    vehicles.items,
+    drivers.items,
+    hasUnsentWork,
+    today,
+    clockOffsetMs,
+    permission,
+    ports,
+    clock,
+    t,
+  ]);
 }

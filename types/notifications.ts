@@ -9,7 +9,7 @@ export type NotificationTarget =
   | { screen: "document"; ownerId: string; kind: DocumentKind }
   | { screen: "vehicle"; vehicleId: string }
   | { screen: "booking"; bookingId: string }
-  | { screen: "home" | "vehicles" | "driverDocuments" | "drivers" | "support" };
+  | { screen: "home" | "vehicles" | "driverDocuments" | "drivers" | "support" | "sync" };
 
 /** What a rule decides to tell a user. */
 export interface NotificationContent {

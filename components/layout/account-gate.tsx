@@ -4,13 +4,10 @@ import { useTranslation } from "react-i18next";
 import { SignOutButton } from "@/components/settings/sign-out-button";
 import { AccountContext } from "@/context/account-context";
 import { useIsSignedIn } from "@/context/session-context";
-import { useLiveAlerts } from "@/hooks/use-live-alerts";
+import { useAlertNavigation, useLiveAlerts } from "@/hooks/use-live-alerts";
 import { useScheduledAlerts } from "@/hooks/use-scheduled-alerts";
-import {
-  useAccountSync,
-  useAcknowledgementCleanup,
-  useLanguageSync,
-} from "@/hooks/use-background-sync";
+import { useAccountSync, useLanguageSync } from "@/hooks/use-account-sync";
+import { useAcknowledgementCleanup } from "@/hooks/use-acknowledgement-cleanup";
 import { useCaptureRecovery } from "@/hooks/use-capture-recovery";
 import { useOnboardingRedirect } from "@/hooks/use-onboarding-redirect";
 import { useBookings } from "@/hooks/use-bookings";
@@ -24,6 +21,7 @@ function BackgroundTasks(): null {
   useAccountSync();
   useAcknowledgementCleanup();
   useLanguageSync();
+  useAlertNavigation();
   useLiveAlerts();
   useScheduledAlerts();
   useCaptureRecovery();

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import pLimit from "p-limit";
 import type { NotificationTarget } from "@/types/notifications";
-import type { Alert, PermissionStatus, PushService } from "@/types/ports";
+import type { Alert, PermissionStatus, PushService, ScheduledAlert } from "@/types/ports";
 
 const CHANNEL_ID = "alerts";
 
@@ -20,6 +20,31 @@ function toContent(
   return { title, body, sound: true, data: { target, isScheduled } };
 }
 
+function scheduleAlert(alert: ScheduledAlert): Promise<string> {
+  return Notifications.scheduleNotificationAsync({
+    content: toContent(alert, true),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: alert.at,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+/** Keeps an unchanged alert only if this process scheduled it, because a force-stop clears alarms. */
+function createScheduler(): (alerts: ScheduledAlert[]) => Promise<void> {
+  const keysByIdentifier = new Map<string, string>();
+  return async (alerts) => {
+    const missingAlerts = new Map(alerts.map((alert) => [JSON.stringify(alert), alert]));
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      const key = keysByIdentifier.get(identifier);
+      if (key !== undefined && missingAlerts.has(key)) missingAlerts.delete(key);
+      else await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    for (const [key, alert] of missingAlerts) keysByIdentifier.set(await scheduleAlert(alert), key);
+  };
+}
+
 export function createPushService(): PushService {
   // Android 13 shows its permission prompt only once a channel exists. On iOS this does nothing.
   const channelCreated = Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -27,6 +52,14 @@ export function createPushService(): PushService {
     importance: Notifications.AndroidImportance.HIGH,
   });
   const runExclusively = pLimit(1);
+  const replaceSchedule = createScheduler();
+
+  /** Android users can also switch off the channel alone. */
+  async function getPermission(): Promise<PermissionStatus> {
+    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+    if (channel?.importance === Notifications.AndroidImportance.NONE) return "denied";
+    return toPermissionStatus(await Notifications.getPermissionsAsync());
+  }
 
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
@@ -42,7 +75,7 @@ export function createPushService(): PushService {
   });
 
   return {
-    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+    getPermission,
     async register() {
       await channelCreated;
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
@@ -69,17 +102,7 @@ export function createPushService(): PushService {
     replaceScheduledAlerts: (alerts) =>
       runExclusively(async () => {
         await channelCreated;
-        await Notifications.cancelAllScheduledNotificationsAsync();
-        for (const alert of alerts) {
-          await Notifications.scheduleNotificationAsync({
-            content: toContent(alert, true),
-            trigger: {
-              type: Notifications.SchedulableTriggerInputTypes.DATE,
-              date: alert.at,
-              channelId: CHANNEL_ID,
-            },
-          });
-        }
+        await replaceSchedule(alerts);
       }),
   };
 }

@@ -1,10 +1,14 @@
 import type { Firestore } from "firebase/firestore";
 import { createStore } from "zustand/vanilla";
+import { SECOND_MS } from "@/constants/time";
 import type { ClientCollection, ClientCollections } from "@/types/collections";
 import type { Unsubscribe } from "@/types/common";
 import type { QuerySpec } from "@/types/queries";
 import type { SavedLists } from "../storage/saved-lists";
 import { type Listener, type ListObserver, listenToQuery, listenToRecord } from "./listeners";
+
+/** Equal to Firestore's own offline timeout, which starts only after Auth's request of up to 60 s. */
+export const SNAPSHOT_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** A query, or one record by its key. */
 export type ListSource<Name extends ClientCollection> =
@@ -44,14 +48,20 @@ function createLiveList<Item>(
   }));
   let listener: Listener | null = null;
   let subscriberCount = 0;
+  let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
 
   function stop(): void {
+    clearTimeout(snapshotTimer);
     listener?.stop();
     listener = null;
     store.setState({ connection: "connecting", hasMore: false });
   }
 
   function start(): void {
+    snapshotTimer = setTimeout(() => {
+      if (store.getState().connection === "connecting")
+        store.setState({ connection: "unreachable" });
+    }, SNAPSHOT_TIMEOUT_MS);
     listener = listen({
       onItems(items, hasMore) {
         saveItems(items);

@@ -1,7 +1,9 @@
 import { createPushService } from "@/release/adapters/push-service";
 import {
+  AndroidImportance,
   notifications,
   requestPermissionsAsync,
+  scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
   tapNotification,
@@ -19,6 +21,17 @@ test.each([
   expect([await push.getPermission(), await push.register()]).toEqual([expected, expected]);
 });
 
+test("a channel that the user switched off is reported as denied", async () => {
+  notifications.channel = { importance: AndroidImportance.NONE };
+  expect(await createPushService().getPermission()).toBe("denied");
+});
+
+test("the alerts of an earlier run of the app are replaced", async () => {
+  await createPushService().replaceScheduledAlerts([{ ...ALERT, at: 1000 }]);
+  await createPushService().replaceScheduledAlerts([{ ...ALERT, at: 2000 }]);
+  expect(notifications.scheduled).toMatchObject([{ trigger: { date: 2000 } }]);
+});
+
 test("the permission is not requested before the channel exists", async () => {
   setNotificationChannelAsync.mockReturnValueOnce(new Promise(() => {}));
   void createPushService().register();
@@ -32,6 +45,34 @@ test("of two concurrent replacements, only the second stays scheduled", async ()
   expect(notifications.scheduled).toMatchObject([
     { trigger: { type: "date", date: 2000, channelId: "alerts" } },
   ]);
+});
+
+describe("replacing the schedule with equal alerts", () => {
+  const alerts = [{ ...ALERT, at: 1000 }];
+
+  test("schedules nothing again", async () => {
+    const push = createPushService();
+    await push.replaceScheduledAlerts(alerts);
+    await push.replaceScheduledAlerts([...alerts]);
+    expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("schedules them again if the system has dropped them", async () => {
+    const push = createPushService();
+    await push.replaceScheduledAlerts(alerts);
+    notifications.scheduled = [];
+    await push.replaceScheduledAlerts(alerts);
+    expect(notifications.scheduled).toHaveLength(1);
+  });
+
+  test("schedules them again after a failed replacement", async () => {
+    const push = createPushService();
+    await push.replaceScheduledAlerts(alerts);
+    scheduleNotificationAsync.mockRejectedValueOnce(new Error("scheduling failed"));
+    await expect(push.replaceScheduledAlerts([{ ...ALERT, at: 2000 }])).rejects.toThrow();
+    await push.replaceScheduledAlerts(alerts);
+    expect(notifications.scheduled).toMatchObject([{ trigger: { date: 1000 } }]);
+  });
 });
 
 test("an open app shows a live alert but not a scheduled one", async () => {

@@ -16,6 +16,8 @@ export function resetFirestore() {
     collections: {},
     listeners: new Set(),
     isReachable: true,
+    /** Callbacks that a stalled connection holds back, or null if it is not stalled. */
+    stalledCallbacks: null,
     readCount: 0,
   });
 }
@@ -36,6 +38,10 @@ function listMatches({ name, filters, order: [field, direction] = ["id", "asc"],
 
 /** An unreachable server yields an empty snapshot from the cache, as after a restart. */
 function notifyListener(listener) {
+  if (firestore.stalledCallbacks) {
+    firestore.stalledCallbacks.push(() => notifyListener(listener));
+    return;
+  }
   const fromCache = !firestore.isReachable;
   const records = fromCache ? [] : listMatches(listener.target);
   const signature = JSON.stringify([fromCache, records]);
@@ -58,6 +64,16 @@ export function setRecords(name, records) {
 export function setReachable(isReachable) {
   firestore.isReachable = isReachable;
   [...firestore.listeners].forEach(notifyListener);
+}
+
+/** Delivers nothing, without reporting an error, until the returned function is called. */
+export function stallConnection() {
+  const callbacks = [];
+  firestore.stalledCallbacks = callbacks;
+  return () => {
+    firestore.stalledCallbacks = null;
+    for (const callback of callbacks) callback();
+  };
 }
 
 /** A listener receives nothing after its error. */
@@ -85,9 +101,11 @@ export function query(name, ...constraints) {
 }
 
 export const runTransaction = jest.fn();
-export const getDocsFromServer = jest.fn(async (target) => ({
-  empty: listMatches(target).length === 0,
-}));
+export const getDocsFromServer = jest.fn(async (target) => {
+  if (firestore.stalledCallbacks)
+    await new Promise((resolve) => firestore.stalledCallbacks.push(resolve));
+  return { empty: listMatches(target).length === 0 };
+});
 export const initializeFirestore = () => firestore;
 export const collection = (_firestore, name) => name;
 export const where = (...filter) => ({ filter });

@@ -1,8 +1,11 @@
+import { randomUUID } from "node:crypto";
+
 export const notifications = {};
 
 export function resetNotifications() {
   Object.assign(notifications, {
     permission: { granted: true, canAskAgain: true },
+    channel: null,
     scheduled: [],
     presented: [],
     lastResponse: null,
@@ -16,9 +19,10 @@ export function tapNotification(request) {
   for (const listener of notifications.listeners) listener(response);
 }
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: "date" };
 export const setNotificationChannelAsync = jest.fn(async () => null);
+export const getNotificationChannelAsync = async () => notifications.channel;
 export const setNotificationHandler = jest.fn();
 export const getPermissionsAsync = async () => notifications.permission;
 export const requestPermissionsAsync = jest.fn(getPermissionsAsync);
@@ -33,10 +37,17 @@ export function addNotificationResponseReceivedListener(listener) {
   return { remove: () => notifications.listeners.delete(listener) };
 }
 
-export async function scheduleNotificationAsync(request) {
-  (request.trigger.type ? notifications.scheduled : notifications.presented).push(request);
+export const scheduleNotificationAsync = jest.fn(async (request) => {
+  const identifier = randomUUID();
+  const requests = request.trigger.type ? notifications.scheduled : notifications.presented;
+  requests.push({ ...request, identifier });
+  return identifier;
+});
+
+export async function cancelScheduledNotificationAsync(identifier) {
+  notifications.scheduled = notifications.scheduled.filter(
+    (request) => request.identifier !== identifier,
+  );
 }
 
-export async function cancelAllScheduledNotificationsAsync() {
-  notifications.scheduled = [];
-}
+export const getAllScheduledNotificationsAsync = async () => [...notifications.scheduled];

@@ -12,7 +12,7 @@ import {
   signInAsPartner,
   t,
 } from "../support/app";
-import { BOOKING } from "../support/records";
+import { BOOKING, NOW, PARTNER_ID } from "../support/records";
 
 // Every screen and card calls this hook once in each render, so its calls count renders.
 jest.mock("react-i18next", () => {
@@ -38,6 +38,13 @@ describe("Home", () => {
 });
 
 describe("Vehicles", () => {
+  test("has a tab that counts the whole fleet's vehicles that need attention", async () => {
+    setRecords("vehicleCounts", [{ id: PARTNER_ID, action_needed: 30, expiring: 7, fine: 900 }]);
+    await launchApp();
+    const name = t("vehicles.titleUrgent", { count: 37 });
+    expect(screen.getByRole("tab", { name })).toHaveTextContent(/37/);
+  });
+
   test("lists the partner's vehicle", async () => {
     await launchApp();
     await pressButton(t("vehicles.title"), "tab");
@@ -68,6 +75,26 @@ test("a scheduled expiry alert opens its document", async () => {
   await launchApp();
   await runAndRender(() => tapNotification(notifications.scheduled[0]));
   expect(await screen.findByText("INSURANCE-4821")).toBeOnTheScreen();
+});
+
+test("only a notification newer than the app's start raises an alert once the server is reached", async () => {
+  await launchApp();
+  screen.unmount();
+  setReachable(false);
+  await launchApp();
+  const notification = {
+    partnerId: PARTNER_ID,
+    recipientId: PARTNER_ID,
+    kind: "request",
+    isAlert: true,
+  };
+  setRecords("notifications", [
+    { ...notification, id: "older", text: "older", at: NOW - 1000 },
+    { ...notification, id: "newer", text: "newer", at: Date.now() + 1000 },
+  ]);
+  await runAndRender(() => setReachable(true));
+  await runAndRender();
+  expect(notifications.presented).toMatchObject([{ content: { body: "newer" } }]);
 });
 
 describe("a booking", () => {

@@ -1,16 +1,10 @@
 import { useEffect, useEffectEvent } from "react";
-import { useStore } from "zustand";
-import { SECOND_MS } from "@/constants/time";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { ignoreError } from "@/services/ignore-error";
-import { pruneAcknowledgements } from "@/services/queue/acknowledgements";
 import { useToday } from "./use-clock";
 import { useLanguage } from "./use-language";
 import { useIsOffline } from "./use-live-list";
-
-/** Connected listeners deliver a change within this time. */
-const SNAPSHOT_DELAY_MS = 5 * SECOND_MS;
 
 /** On opening, on reconnecting and at midnight, corrects the clock and reconciles overdue records. */
 export function useAccountSync(): void {
@@ -36,16 +30,4 @@ export function useLanguageSync(): void {
   useEffect(() => {
     if (!isOffline) syncLanguage();
   }, [language, isOffline]);
-}
-
-/** Forgets acknowledged calls once the listeners have had time to deliver their effects. */
-export function useAcknowledgementCleanup(): void {
-  const session = useSession();
-  const itemCount = useStore(session.queue.store, (state) => state.acknowledgedItems.length);
-  const isOffline = useIsOffline();
-  useEffect(() => {
-    if (isOffline || itemCount === 0) return;
-    const timer = setTimeout(() => pruneAcknowledgements(session), SNAPSHOT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [session, itemCount, isOffline]);
 }
