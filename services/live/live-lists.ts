@@ -1,6 +1,6 @@
 import type { Firestore } from "firebase/firestore";
 import { createStore } from "zustand/vanilla";
-import { SECOND_MS } from "@/constants/time";
+import { MINUTE_MS, SECOND_MS } from "@/constants/time";
 import type { ClientCollection, ClientCollections } from "@/types/collections";
 import type { Unsubscribe } from "@/types/common";
 import type { QuerySpec } from "@/types/queries";
@@ -9,6 +9,7 @@ import { type Listener, type ListObserver, listenToQuery, listenToRecord } from 
 
 /** Equal to Firestore's own offline timeout, which starts only after Auth's request of up to 60 s. */
 export const SNAPSHOT_TIMEOUT_MS = 10 * SECOND_MS;
+const RETRY_DELAY_MS = MINUTE_MS;
 
 /** A query, or one record by its key. */
 export type ListSource<Name extends ClientCollection> =
@@ -49,9 +50,11 @@ function createLiveList<Item>(
   let listener: Listener | null = null;
   let subscriberCount = 0;
   let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function stop(): void {
     clearTimeout(snapshotTimer);
+    clearTimeout(retryTimer);
     listener?.stop();
     listener = null;
     store.setState({ connection: "connecting", hasMore: false });
@@ -68,8 +71,18 @@ function createLiveList<Item>(
         store.setState({ items, hasMore, connection: "live" });
       },
       onUnreachable: () => store.setState({ connection: "unreachable" }),
-      onError: () => store.setState({ connection: "failed" }),
+      onError() {
+        // Firestore ends a listener at its error, and some lists have no screen to offer a retry.
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(restart, RETRY_DELAY_MS);
+        store.setState({ connection: "failed" });
+      },
     });
+  }
+
+  function restart(): void {
+    stop();
+    start();
   }
 
   return {
@@ -85,10 +98,7 @@ function createLiveList<Item>(
       };
     },
     loadMore: () => listener?.loadMore(),
-    restart() {
-      stop();
-      start();
-    },
+    restart,
   };
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@/constants/time";
 import { selectVehicles } from "@/services/live/queries";
 import { stopSession } from "@/services/session";
 import { storage } from "../fakes/async-storage";
@@ -77,6 +78,21 @@ describe("a paged list", () => {
     list.restart();
     await advanceTime();
     expect(list.getState().connection).toBe("live");
+  });
+
+  test("listens again by itself a minute after a listener error", async () => {
+    const list = await openList();
+    failListeners();
+    await advanceTime(MINUTE_MS);
+    expect(list.getState().connection).toBe("live");
+  });
+
+  test("does not listen again after an error once its last subscriber has left", async () => {
+    const list = await openList();
+    failListeners();
+    list.unsubscribe();
+    await advanceTime(MINUTE_MS);
+    expect(firestore.listeners.size).toBe(0);
   });
 });
 
