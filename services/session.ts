@@ -34,6 +34,8 @@ export interface Session extends Device {
   localFiles: LocalFileStore;
   media: MediaStore;
   fileImports: FileImports;
+  /** Aborted by `stopSession`. */
+  stopController: AbortController;
 }
 
 export async function openSession(device: Device, accountId: string): Promise<Session> {
@@ -62,12 +64,14 @@ export async function openSession(device: Device, accountId: string): Promise<Se
     localFiles,
     media,
     fileImports: createStore<FileImport[]>(() => []),
+    stopController: new AbortController(),
   };
   trimFileCache(session, MAX_FILE_CACHE_BYTES).catch(ignoreError);
   return session;
 }
 
-export function stopSession({ queueRunner, liveLists }: Session): void {
+export function stopSession({ queueRunner, liveLists, stopController }: Session): void {
+  stopController.abort();
   queueRunner.stop();
   liveLists.close();
 }

@@ -12,7 +12,7 @@ import type {
 import type { Session } from "../session";
 import { addImport, clearImportErrors, removeImports } from "./file-imports";
 import { getSectionRules, importFile } from "./import-file";
-import { pickFiles, recoverPickedFiles } from "./pickers";
+import { isPickerOpen, pickFiles, recoverPickedFiles } from "./pick-requests";
 
 /** One image is decoded at a time, to stay within a cheap phone's memory. */
 const runExclusively = pLimit(1);
@@ -49,12 +49,14 @@ async function recordPickedFiles(
     files = await pendingFiles;
     return files;
   } finally {
-    await drafts.update(draft, (current) =>
-      changePendingImports({ ...current, pendingCapture: null }, (imports) => [
+    await drafts.update(draft, (current) => {
+      // The second tap of a double tap is cancelled at once, while the first picker is still open.
+      const pendingCapture = isPickerOpen() ? current.pendingCapture : null;
+      return changePendingImports({ ...current, pendingCapture }, (imports) => [
         ...imports,
         ...files.map((file) => ({ target, file })),
-      ]),
-    );
+      ]);
+    });
   }
 }
 
@@ -100,7 +102,7 @@ export function captureFiles(
       pendingCapture: { ...target, cameraOpenedAt },
     }));
     const maxCount = target.replacedKey ? 1 : freeCount;
-    return recordPickedFiles(session, draft, target, pickFiles(source, maxCount));
+    return recordPickedFiles(session, draft, target, pickFiles(session, source, maxCount));
   });
 }
 
@@ -110,9 +112,8 @@ export function resumeCapture(
   draft: Draft,
   { cameraOpenedAt, ...target }: PendingCapture,
 ): Promise<void> {
-  const { fileSystem } = session.ports;
   return importFiles(session, draft, target, () =>
-    recordPickedFiles(session, draft, target, recoverPickedFiles(fileSystem, cameraOpenedAt)),
+    recordPickedFiles(session, draft, target, recoverPickedFiles(session, cameraOpenedAt)),
   );
 }
 

@@ -1,4 +1,3 @@
-import { reloadAppAsync } from "expo";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { AppError } from "@/domain/app-error";
@@ -52,32 +51,22 @@ async function pickDocument(): Promise<PickedFile[]> {
   return (result.assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
 
-let openPickerCount = 0;
-
-function openPicker(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
+/** Resolves to an empty list if the user cancels. */
+export function openPicker(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
   if (source === "camera") return takePhoto();
   return source === "gallery" ? pickFromGallery(maxCount) : pickDocument();
 }
 
-/** Resolves to an empty list if the user cancels. */
-export function pickFiles(source: CaptureSource, maxCount: number): Promise<PickedFile[]> {
-  openPickerCount += 1;
-  return openPicker(source, maxCount).finally(() => (openPickerCount -= 1));
-}
-
-/** Returns what the user picked while Android had closed the app. Rejects if there is nothing. */
-export async function recoverPickedFiles(
+/** Finds the images that the user picked while Android had closed the app. */
+export async function findPickedImages(
   fileSystem: FileSystem,
   cameraOpenedAt: EpochMs | undefined,
 ): Promise<PickedFile[]> {
   const result = await ImagePicker.getPendingResultAsync();
   if (result && "assets" in result) return listPickedImages(result);
+  if (cameraOpenedAt === undefined) return [];
 
   // The picker has no result after a low-memory kill, but the camera app has written its file.
-  const uri =
-    cameraOpenedAt === undefined ? null : await fileSystem.claimCameraPhoto(cameraOpenedAt);
-  // If only the activity was destroyed, the picker waits forever and cancels every later launch.
-  if (openPickerCount > 0) await reloadAppAsync("a picker outlived its activity");
-  if (uri === null) throw new AppError("capture_interrupted", "the picker's result was lost");
-  return [{ uri, name: getFileName(uri) }];
+  const uri = await fileSystem.claimCameraPhoto(cameraOpenedAt);
+  return uri === null ? [] : [{ uri, name: getFileName(uri) }];
 }

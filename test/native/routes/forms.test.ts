@@ -77,21 +77,27 @@ describe("the vehicle editor's Photos step", () => {
     expect(screen.getByText(t("errors.file_empty", { name: "side.jpg" }))).toBeOnTheScreen();
   });
 
-  describe("after its activity is destroyed behind the camera", () => {
-    beforeEach(async () => {
-      launchCameraAsync.mockReturnValue(new Promise(() => {}));
-      await pressButton(t("media.sources.camera"));
+  describe("after its activity is destroyed behind the image picker", () => {
+    async function openPickerAndRecover(source, launchPicker) {
+      launchPicker.mockReturnValue(new Promise(() => {}));
+      await pressButton(t(`media.sources.${source}`));
       screen.unmount();
       writeCameraFile({ modifiedAt: Date.now() + 5000 });
       await launchApp(t("editor.steps.photos"));
-    });
+      expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+      screen.unmount();
+      await launchApp(t("editor.steps.photos"));
+      expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    }
 
-    test("reopens with the photo", async () => {
+    test("reloads once and reopens with the camera's photo", async () => {
+      await openPickerAndRecover("camera", launchCameraAsync);
       expect(await screen.findByText(t("media.photoNumber", { number: 1 }))).toBeOnTheScreen();
     });
 
-    test("reloads the app to release the picker", () => {
-      expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    test("reloads once and asks for the gallery's pictures again", async () => {
+      await openPickerAndRecover("gallery", launchImageLibraryAsync);
+      expect(await screen.findByText(t("errors.capture_interrupted"))).toBeOnTheScreen();
     });
   });
 });

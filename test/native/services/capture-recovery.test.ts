@@ -1,8 +1,22 @@
 import { resumeCapture, resumeImports } from "@/services/media/capture";
-import { writeImageFile } from "../fakes/images";
-import { getPendingResultAsync, reloadAppAsync, writeCameraFile } from "../fakes/pickers";
+import { writeCacheFile, writeImageFile } from "../fakes/images";
+import {
+  getDocumentAsync,
+  getPendingResultAsync,
+  launchCameraAsync,
+  reloadAppAsync,
+  writeCameraFile,
+} from "../fakes/pickers";
 import { NOW } from "../support/records";
-import { DRAFT, listDrafts, restartSession, startSession, takePhoto } from "../support/session";
+import {
+  addFiles,
+  advanceTime,
+  DRAFT,
+  listDrafts,
+  restartSession,
+  startSession,
+  takePhoto,
+} from "../support/session";
 
 let session;
 
@@ -53,6 +67,32 @@ describe("after Android kills the app behind a picker", () => {
     await restartAndResume();
     expect(reloadAppAsync).not.toHaveBeenCalled();
   });
+});
+
+test("a PDF that arrives after the activity was destroyed is added once, by the new session", async () => {
+  let resolvePicker;
+  getDocumentAsync.mockReturnValue(new Promise((resolve) => (resolvePicker = resolve)));
+  void addFiles(session, "insurance", "file");
+  await advanceTime();
+  session = await restartSession(session);
+  resolvePicker({ assets: [{ uri: writeCacheFile("%PDF-1.7"), name: "policy.pdf" }] });
+  await advanceTime();
+  const [draft] = listDrafts(session);
+  await resumeCapture(session, draft, draft.pendingCapture);
+  const fileKeys = (await session.localFiles.list()).map(({ fileKey }) => fileKey);
+  expect(fileKeys).toHaveLength(1);
+  expect(listDrafts(session)).toEqual([{ ...DRAFT, fileKeys: { insurance: fileKeys } }]);
+});
+
+test("a double tap on Camera leaves the open capture recoverable", async () => {
+  let resolvePicker;
+  launchCameraAsync.mockReturnValueOnce(new Promise((resolve) => (resolvePicker = resolve)));
+  const firstTap = addFiles(session, "rc", "camera");
+  await addFiles(session, "rc", "camera");
+  const [{ pendingCapture }] = listDrafts(session);
+  resolvePicker({ canceled: true });
+  await firstTap;
+  expect(pendingCapture).toMatchObject({ section: "rc", cameraOpenedAt: NOW });
 });
 
 test("a picked photo is converted after a kill during its conversion", async () => {
