@@ -67,3 +67,11 @@ export function filterItems<Name extends QueueTask["name"]>(
 ): QueueItem<NamedTask<Name>>[] {
   return items.filter((item): item is QueueItem<NamedTask<Name>> => item.task.name === name);
 }
+
+/** Omits each sent item whose record a listener has already delivered, so that it is drawn once. */
+export function omitDeliveredItems<Task extends QueueTask>(
+  items: QueueItem<Task>[],
+  isDelivered: (task: Task) => boolean,
+): QueueItem<Task>[] {
+  return items.filter(({ status, task }) => status !== "attempted" || !isDelivered(task));
+}

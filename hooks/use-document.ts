@@ -15,7 +15,7 @@ import {
   type OwnedDocument,
 } from "@/types/documents";
 import type { DocumentValues, Draft } from "@/types/drafts";
-import type { QueueItem } from "@/types/queue";
+import type { NamedTask, QueueItem } from "@/types/queue";
 import { type Action, useAction } from "./use-action";
 import { useToday } from "./use-clock";
 import { useDraftForm, useDrafts } from "./use-draft";
@@ -57,7 +57,10 @@ export function useVersions(ownerId: string, kind: DocumentKind): ListResult<Doc
 }
 
 /** Lists the versions of a document that are still in the queue. */
-export function useQueuedVersions(ownerId: string, kind: DocumentKind): QueueItem[] {
+export function useQueuedVersions(
+  ownerId: string,
+  kind: DocumentKind,
+): QueueItem<NamedTask<"submitDocument">>[] {
   return useUnconfirmedTasks("submitDocument").filter(
     ({ task: { input } }) => input.ownerId === ownerId && input.document.kind === kind,
   );

@@ -14,8 +14,8 @@ export function useAlertNavigation(): void {
 
 /** Raises an alert for each notification that is created while the app is open. */
 export function useLiveAlerts(): void {
-  const { ports, clock } = useSession();
-  const [openedAt] = useState(clock.getNow);
+  const { ports, preferences } = useSession();
+  const [deviceOpenedAt] = useState(Date.now);
   const { t } = useTranslation();
   const formatNotification = useNotificationFormatter();
   const { items, isLive } = useNotifications();
@@ -23,6 +23,7 @@ export function useLiveAlerts(): void {
 
   useEffect(() => {
     if (!isLive) return;
+    const openedAt = deviceOpenedAt + preferences.getState().clockOffsetMs;
     const previousIds =
       knownIds.current ?? new Set(items.filter(({ at }) => at <= openedAt).map(({ id }) => id));
     knownIds.current = new Set(items.map(({ id }) => id));
@@ -39,5 +40,5 @@ export function useLiveAlerts(): void {
         })
         .catch(ignoreError);
     }
-  }, [items, isLive, openedAt, ports, t, formatNotification]);
+  }, [items, isLive, deviceOpenedAt, preferences, ports, t, formatNotification]);
 }

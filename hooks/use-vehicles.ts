@@ -2,9 +2,10 @@ import { useEffect, useState } from "react";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
 import { parsePlateSearch } from "@/domain/plate";
-import { getOrderKey } from "@/domain/queue";
+import { getOrderKey, omitDeliveredItems } from "@/domain/queue";
 import { selectVehicles, selectVehiclesByPlate } from "@/services/live/queries";
 import { discardDraft, discardItem } from "@/services/queue/unsent-work";
+import type { NamedTask, QueueItem } from "@/types/queue";
 import type { Urgency, Vehicle, VehicleCounts } from "@/types/vehicles";
 import { type Action, useAction } from "./use-action";
 import { useDrafts } from "./use-draft";
@@ -15,7 +16,7 @@ import {
   useLiveRecord,
   useRecordById,
 } from "./use-live-list";
-import { useQueueItems } from "./use-queue";
+import { useQueueItems, useUnconfirmedTasks } from "./use-queue";
 
 const SEARCH_DELAY_MS = 250;
 
@@ -25,6 +26,13 @@ export function useVehicles(): ListResult<Vehicle> {
 
 export function useVehicle(vehicleId: string | null): RecordResult<Vehicle> {
   return useRecordById("vehicles", { partnerId: useSession().accountId }, vehicleId);
+}
+
+/** Lists the vehicle saves that `vehicles` do not show yet. */
+export function useQueuedSaves(vehicles: Vehicle[]): QueueItem<NamedTask<"saveVehicle">>[] {
+  return omitDeliveredItems(useUnconfirmedTasks("saveVehicle"), ({ input }) =>
+    vehicles.some(({ id, revision }) => id === input.vehicleId && revision > input.baseRevision),
+  );
 }
 
 /** Finds another of the partner's vehicles that holds `plate`. */

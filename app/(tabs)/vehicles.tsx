@@ -10,8 +10,7 @@ import { Row } from "@/components/ui/stack";
 import { VehicleCard } from "@/components/vehicles/vehicle-card";
 import { createNewVehiclePath } from "@/hooks/routes";
 import { useDrafts } from "@/hooks/use-draft";
-import { useUnconfirmedTasks } from "@/hooks/use-queue";
-import { useVehicles } from "@/hooks/use-vehicles";
+import { useQueuedSaves, useVehicles } from "@/hooks/use-vehicles";
 
 function openNewVehicle(): void {
   router.navigate(createNewVehiclePath());
@@ -20,7 +19,7 @@ function openNewVehicle(): void {
 export default function VehiclesRoute(): ReactNode {
   const { t } = useTranslation();
   const vehicles = useVehicles();
-  const queuedSaves = useUnconfirmedTasks("saveVehicle");
+  const queuedSaves = useQueuedSaves(vehicles.items);
   const [lastSeenIndex, setLastSeenIndex] = useState(0);
   const drafts = useDrafts().filter(({ subject }) => subject.type === "vehicle");
   const isEmpty =

@@ -5,13 +5,16 @@ import { DriverCard } from "@/components/drivers/driver-card";
 import { ListScreen } from "@/components/layout/list-screen";
 import { QueueItemCards } from "@/components/sync/queue-item-card";
 import { Button } from "@/components/ui/button";
+import { omitDeliveredItems } from "@/domain/queue";
 import { useDrivers } from "@/hooks/use-drivers";
 import { useUnconfirmedTasks } from "@/hooks/use-queue";
 
 export default function DriversRoute(): ReactNode {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const queuedDrivers = useUnconfirmedTasks("addDriver");
+  const queuedDrivers = omitDeliveredItems(useUnconfirmedTasks("addDriver"), ({ input }) =>
+    drivers.items.some(({ phone }) => phone === input.phone),
+  );
   return (
     <ListScreen
       title={t("drivers.title")}

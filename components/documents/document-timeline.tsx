@@ -8,6 +8,7 @@ import { FeatureCard } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
 import { Caption, Heading } from "@/components/ui/text";
 import { getOptionalAction } from "@/domain/document-state";
+import { omitDeliveredItems } from "@/domain/queue";
 import { getDocumentFormPath } from "@/hooks/routes";
 import { useQueuedVersions, useVersions } from "@/hooks/use-document";
 import type { OwnedDocument } from "@/types/documents";
@@ -22,7 +23,9 @@ export function DocumentTimeline({ document }: { document: OwnedDocument }): Rea
   const { ownerId, state } = document;
   const { kind } = state;
   const versions = useVersions(ownerId, kind);
-  const queuedItems = useQueuedVersions(ownerId, kind);
+  const queuedItems = omitDeliveredItems(useQueuedVersions(ownerId, kind), ({ input }) =>
+    versions.items.some(({ id }) => id === input.document.id),
+  );
   const [latest] = versions.items;
   const sendButton = (
     <Button

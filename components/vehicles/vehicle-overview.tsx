@@ -15,8 +15,7 @@ import { getVehicleState } from "@/domain/vehicle-status";
 import { createNewVehiclePath } from "@/hooks/routes";
 import { useToday } from "@/hooks/use-clock";
 import { goBack, useFocusedCallback } from "@/hooks/use-navigation";
-import { useUnconfirmedTasks } from "@/hooks/use-queue";
-import { useDeleteVehicle } from "@/hooks/use-vehicles";
+import { useDeleteVehicle, useQueuedSaves } from "@/hooks/use-vehicles";
 import type { Vehicle } from "@/types/vehicles";
 import { StatusCard } from "./status-card";
 import { describeDetails } from "./vehicle-summary";
@@ -26,9 +25,7 @@ export function VehicleOverview({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { id, pendingDetails } = vehicle;
   const state = getVehicleState(vehicle, useToday());
   const closeScreen = useFocusedCallback(goBack);
-  const queuedEdits = useUnconfirmedTasks("saveVehicle").filter(
-    ({ task }) => task.input.vehicleId === id,
-  );
+  const queuedEdits = useQueuedSaves([vehicle]).filter(({ task }) => task.input.vehicleId === id);
   const deleteVehicle = useDeleteVehicle(id);
   const editButton = (
     <IconButton

@@ -9,7 +9,7 @@ import { type Listener, type ListObserver, listenToQuery, listenToRecord } from 
 
 /** Equal to Firestore's own offline timeout, which starts only after Auth's request of up to 60 s. */
 export const SNAPSHOT_TIMEOUT_MS = 10 * SECOND_MS;
-const RETRY_DELAY_MS = MINUTE_MS;
+export const RETRY_DELAY_MS = MINUTE_MS;
 
 /** A query, or one record by its key. */
 export type ListSource<Name extends ClientCollection> =

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { HOUR_MS } from "@/constants/time";
-import { SNAPSHOT_TIMEOUT_MS } from "@/services/live/live-lists";
-import { stallConnection } from "../fakes/firestore";
+import { RETRY_DELAY_MS, SNAPSHOT_TIMEOUT_MS } from "@/services/live/live-lists";
+import { getDocsFromServer, setRecords, stallConnection } from "../fakes/firestore";
 import { server } from "../fakes/functions-server";
 import { writeImageFile } from "../fakes/images";
 import { setConnected } from "../fakes/network";
@@ -16,6 +16,7 @@ import {
   t,
   typeText,
 } from "../support/app";
+import { VERSIONS } from "../support/records";
 import { listCallNames } from "../support/session";
 
 const RENEW_LABEL = t("document.actions.renew", { kind: "insurance" });
@@ -56,6 +57,30 @@ describe("a renewal that was sent offline", () => {
     await runAndRender(() => setConnected(true));
     await runAndRender();
     expect(listReminders()).toEqual([]);
+  });
+});
+
+describe("after the query that confirms a sent renewal fails", () => {
+  beforeEach(async () => {
+    await launchApp();
+    await fillRenewal();
+    getDocsFromServer.mockRejectedValueOnce({ code: "resource-exhausted" });
+    await pressButton(t("documentForm.send"));
+    await openRoute("/documents/vehicle-1/insurance");
+    expect(screen.getByTestId("queue-item")).toBeOnTheScreen();
+  });
+
+  test("the delivered version replaces the pending card", async () => {
+    const [{ input }] = server.appliedCalls;
+    const version = { ...VERSIONS[0], ...input.document, status: "under_review", decisions: [] };
+    await runAndRender(() => setRecords("documents", [...VERSIONS, version]));
+    expect(screen.queryByTestId("queue-item")).toBeNull();
+  });
+
+  test("a retry removes the pending card", async () => {
+    await runAndRender(undefined, RETRY_DELAY_MS);
+    await runAndRender();
+    expect(screen.queryByTestId("queue-item")).toBeNull();
   });
 });
 
