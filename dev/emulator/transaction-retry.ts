@@ -1,23 +1,41 @@
+import { GrpcStatus } from "firebase-admin/firestore";
+import pLimit from "p-limit";
 import type { Database } from "@/functions/core/database";
 
-const MAX_ATTEMPTS = 5;
+/** The emulator can report a transaction that lost a lock as INVALID_ARGUMENT, which is not retried. */
+function rethrowClosedAsAborted(error: Error): never {
+  const isClosed = error.message.includes("Transaction is invalid or closed");
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
 
 /**
- * The emulator can report a transaction that lost a lock as INVALID_ARGUMENT. The SDK retries
- * ABORTED but not that, so this adds the retry.
+ * Runs the retries of aborted transactions one at a time; first attempts stay concurrent. The
+ * emulator ends a deadlock only by a lock timeout, so concurrent retries can abort each other forever.
  */
 export function addTransactionRetry(database: Database): Database {
+  const runSerially = pLimit(1);
+
+  /** Resolves to the function that releases the mutex. */
+  function acquireMutex(): Promise<() => void> {
+    return new Promise((resolve) => {
+      void runSerially(() => new Promise<void>((release) => resolve(release)));
+    });
+  }
+
   return {
     ...database,
-    async runTransaction(callback) {
-      for (let attempt = 1; ; attempt += 1) {
-        try {
-          return await database.runTransaction(callback);
-        } catch (error) {
-          const isClosed = String(error).includes("Transaction is invalid or closed");
-          if (!isClosed || attempt === MAX_ATTEMPTS) throw error;
-        }
-      }
+    runTransaction(callback) {
+      let attemptCount = 0;
+      let releaseMutex: (() => void) | undefined;
+      return database
+        .runTransaction(async (transaction) => {
+          attemptCount += 1;
+          if (attemptCount > 1) releaseMutex ??= await acquireMutex();
+          // The callback's own tasks after the commit can start transactions.
+          transaction.runAfterCommit(async () => releaseMutex?.());
+          return callback(transaction).catch(rethrowClosedAsAborted);
+        })
+        .finally(() => releaseMutex?.());
     },
   };
 }

@@ -1,4 +1,3 @@
-import { GrpcStatus } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 
 /** Resolves to `ok` or the code of the call's `AppError`. Any other error fails the test. */
@@ -18,19 +17,9 @@ export function countValues(values) {
   return counts;
 }
 
-/** Repeats a call that ran out of transaction attempts, as the app does after `internal`. */
-async function getFinalOutcome(sendCall) {
-  try {
-    return await getOutcome(sendCall());
-  } catch (error) {
-    if (error.code === GrpcStatus.ABORTED) return getFinalOutcome(sendCall);
-    throw error;
-  }
-}
-
 /** Calls `sendCall` for all of `inputs` at once, and counts each outcome. */
 export async function countConcurrentOutcomes(inputs, sendCall) {
-  const calls = inputs.map((input) => getFinalOutcome(() => sendCall(input)));
+  const calls = inputs.map((input) => getOutcome(sendCall(input)));
   return countValues(await Promise.all(calls));
 }
 
