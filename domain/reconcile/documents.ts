@@ -7,7 +7,7 @@ import type {
   OwnedDocument,
 } from "@/types/documents";
 import type { NotificationCode, NotificationContent } from "@/types/notifications";
-import { addDays, countDaysBetween, findEarliestDay, findLatestDay } from "../calendar";
+import { addDays, countDaysBetween, findEarliestDay } from "../calendar";
 import { coveredThrough } from "../cover";
 import { isApprovedOrExpired } from "../document-kinds";
 import { hasCoverage, hasEnded } from "../document-state";
@@ -82,11 +82,25 @@ export function findCurrentWarning({
   return createNotification(getWarningCode(state), { id: ownerId, label: ownerLabel }, state);
 }
 
-/** A call that began before midnight can commit after the expiry job, and must not undo its work. */
-export function getReconcileDay(versions: DocumentVersion[], callDay: Day): Day {
-  const expiredVersions = versions.filter(({ status }) => status === "expired");
-  const lastExpiredDay = findLatestDay(expiredVersions.map(({ expiryDate }) => expiryDate));
-  return lastExpiredDay === callDay ? addDays(callDay, 1) : callDay;
+/** Lists the days on which an approved version's coverage starts, or has just ended. */
+function listBoundaryDays(versions: DocumentVersion[]): (Day | null)[] {
+  return versions
+    .filter(({ status }) => isApprovedOrExpired(status))
+    .flatMap(({ validFrom, expiryDate }) => [validFrom, expiryDate && addDays(expiryDate, 1)]);
+}
+
+/**
+ * A call that began before midnight can commit after the expiry job, and must not undo its work.
+ * The job has run if the stored `nextCheckOn` is past a boundary on the day after `callDay`.
+ */
+export function getReconcileDay(
+  storedVersions: DocumentVersion[],
+  nextCheckOn: Day | null,
+  callDay: Day,
+): Day {
+  const nextDay = addDays(callDay, 1);
+  const isCheckDue = nextCheckOn !== null && nextCheckOn <= nextDay;
+  return !isCheckDue && listBoundaryDays(storedVersions).includes(nextDay) ? nextDay : callDay;
 }
 
 function findNextCheckDay(
@@ -97,11 +111,8 @@ function findNextCheckDay(
   const warningDays = states
     .filter(hasCoverage)
     .flatMap(({ lastDay }) => listExpiryEventDays(lastDay));
-  const boundaryDays = versions
-    .filter(({ status }) => status === "approved")
-    .flatMap(({ validFrom, expiryDate }) => [validFrom, expiryDate && addDays(expiryDate, 1)]);
   return findEarliestDay(
-    [...warningDays, ...boundaryDays].filter((day) => day !== null && day > today),
+    [...warningDays, ...listBoundaryDays(versions)].filter((day) => day !== null && day > today),
   );
 }
 

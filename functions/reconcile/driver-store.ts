@@ -47,7 +47,7 @@ export async function commitDriver(
 ): Promise<void> {
   const { transaction, now } = context;
   const { partnerId, isOwner } = stored.driver;
-  const today = getReconcileDay(stored.versions, dayInIndia(now));
+  const today = getReconcileDay(stored.versions, stored.driver.nextCheckOn, dayInIndia(now));
   const result = reconcileDriver({ ...stored, versions: editedVersions }, today);
 
   const [changedVersionCount] = await Promise.all([

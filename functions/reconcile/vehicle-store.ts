@@ -60,7 +60,7 @@ export async function commitVehicle(
   const isPartnerVerified = partner?.verification === "verified";
   const result = reconcileVehicle(
     { ...edited, vehicle: { ...edited.vehicle, isPartnerVerified } },
-    getReconcileDay(stored.versions, dayInIndia(now)),
+    getReconcileDay(stored.versions, stored.vehicle.nextCheckOn, dayInIndia(now)),
   );
 
   const [changedVersionCount] = await Promise.all([

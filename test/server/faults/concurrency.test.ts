@@ -18,6 +18,7 @@ import {
   callWithRequestId,
   createEdit,
   PLATE,
+  renewDocument,
   setUpBookableVehicle,
   setUpBooking,
   setUpPartner,
@@ -140,4 +141,17 @@ test("a call that began before midnight does not undo the job's suspension", asy
 
   expect((await getVehicle()).status).toBe("suspended");
   expect(await server.listNotifications(partner, "final_warning")).toHaveLength(1);
+});
+
+test("a call that began before midnight does not suspend a vehicle whose renewal has started", async () => {
+  const { server, partner, vehicleId, getVehicle } = await setUpVerifiedVehicle({
+    documents: { insurance: { printedExpiryDate: "2027-03-01" } },
+  });
+  await renewDocument(server, partner, vehicleId, "insurance", { validFrom: "2027-03-03" });
+  server.setClock(2, 0);
+  await server.runJob("expireDocuments");
+  server.advanceClock(-1);
+  await partner.call("saveVehicle", createEdit(await getVehicle(), { ac: false }));
+
+  expect((await getVehicle()).status).toBe("verified");
 });
