@@ -13,6 +13,7 @@ import type { Booking, TripAction, TripConflict } from "@/types/bookings";
 import { defineCallable } from "../core/callable";
 import type { TransactionContext } from "../core/context";
 import { runIdempotent } from "../core/idempotency";
+import { getMembershipEnd } from "../drivers/deactivate-driver";
 import { bookingCallEntries, sendBookingNotification, writeBooking } from "./booking-store";
 import { startTrip } from "./start-trip";
 
@@ -42,14 +43,16 @@ async function canRecord(
   if (hasStarted(booking, caller.id)) return true;
 
   const isInFleet = caller.role === "driver" && caller.partnerId === booking.partnerId;
-  if (isInFleet && booking.driverId === caller.id) return true;
-  if (action.type !== "start" || action.tappedAt < getEarliestStartTime(booking)) return false;
+  const isOwnTrip =
+    booking.driverId === caller.id && (isInFleet || isStepRecorded(booking, "start"));
+  const isTimelyStart = action.type === "start" && action.tappedAt >= getEarliestStartTime(booking);
+  if (!isOwnTrip && !isTimelyStart) return false;
   if (isInFleet) return true;
   const driver = await transaction.get(
     "drivers",
     getDriverKey({ partnerId: booking.partnerId, id: caller.id }),
   );
-  return driver !== null && driver.isConfirmed && action.tappedAt < (driver.removedAt ?? 0);
+  return action.tappedAt < (getMembershipEnd(driver) ?? 0);
 }
 
 function flagBooking(

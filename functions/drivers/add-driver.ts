@@ -9,6 +9,7 @@ import { findOrCreateAccount } from "../accounts/phone-numbers";
 import { defineCallable } from "../core/callable";
 import { runIdempotent } from "../core/idempotency";
 import { commitDriver } from "../reconcile/driver-store";
+import { getMembershipEnd } from "./deactivate-driver";
 
 export const addDriver = defineCallable<"addDriver">({
   role: "partner",
@@ -30,8 +31,9 @@ export const addDriver = defineCallable<"addDriver">({
         throw new AppError("forbidden", "the caller's partner type is not fleet");
 
       const account = await findOrCreateAccount(transaction, phone, now);
-      const driver = createDriver({ id: account.id, partnerId, name, phone }, now);
-      if ((await transaction.get("drivers", getDriverKey(driver)))?.status === "active") {
+      const identity = { id: account.id, partnerId, name, phone };
+      const existingDriver = await transaction.get("drivers", getDriverKey(identity));
+      if (existingDriver?.status === "active") {
         throw new AppError("driver_exists", "phone belongs to an active driver of the caller");
       }
       if (account.invitations.length >= MAX_INVITATIONS_PER_ACCOUNT) {
@@ -46,6 +48,11 @@ export const addDriver = defineCallable<"addDriver">({
         ...account,
         invitations: [...account.invitations, invitation],
       });
+      // A former member's phone can still hold a trip from before the removal.
+      const driver = {
+        ...createDriver(identity, now),
+        removedAt: getMembershipEnd(existingDriver),
+      };
       const versions = appendVersion(
         [],
         licence,

@@ -2,6 +2,7 @@ import { AppError } from "@/domain/app-error";
 import { getBookingPhase, setBookingDriver } from "@/domain/bookings";
 import { createDriver, getDriverKey } from "@/domain/drivers";
 import type { Driver } from "@/types/accounts";
+import type { EpochMs } from "@/types/common";
 import { writeBooking } from "../bookings/booking-store";
 import type { TransactionContext } from "../core/context";
 import { selectOpenBookings } from "../core/queries";
@@ -68,6 +69,12 @@ export async function deactivateDriver(
     removedAt: now,
   });
   return driver;
+}
+
+/** Returns when the driver last left the fleet, or null if they had not joined it. */
+export function getMembershipEnd(driver: Driver | null): EpochMs | null {
+  if (!driver || (driver.status === "removed" && !driver.isConfirmed)) return null;
+  return driver.removedAt;
 }
 
 /** `deactivateDriver` at the driver's own wish, which the fleet is told of. */

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
 import { createAcceptedBooking, addConfirmedDriver } from "@/dev/seed/bookings";
+import { prepareDocument } from "@/dev/seed/listings";
 import { createPhone } from "../../support/identifiers";
 import { getOutcome } from "../support/outcomes";
 import {
@@ -85,6 +86,32 @@ test("a trip is recorded after its vehicle was deleted", async () => {
   await partner.call("deleteVehicle", { vehicleId });
   await syncOfflineTrip();
   expect((await getBooking()).paymentStatus).toBe("paid");
+});
+
+test("a trip is recorded after its removed driver was invited again", async () => {
+  await removeDriver();
+  const licence = await prepareDocument(server, partner, "licence");
+  await callWithRequestId(partner, "addDriver", { name: "A", phone: driver.phone, licence });
+  await syncOfflineTrip();
+  expect((await getBooking()).paymentStatus).toBe("paid");
+});
+
+describe("a driver who is removed after a trip that the owner started", () => {
+  beforeEach(async () => {
+    await recordTripAction(scenario, partner, "start");
+    await recordTripAction(scenario, driver, "end");
+    server.advanceClock(HOUR_MS);
+    await removeDriver();
+  });
+
+  test("can report a Payment tapped before the removal", async () => {
+    await recordTripAction(scenario, driver, "payment", { tappedAt: server.getNow() - MINUTE_MS });
+    expect((await getBooking()).paymentStatus).toBe("paid");
+  });
+
+  test("cannot report a Payment tapped after the removal", async () => {
+    expect(await getOutcome(recordTripAction(scenario, driver, "payment"))).toBe("not_found");
+  });
 });
 
 test("the replacement driver is told when the first driver's Start takes the trip back", async () => {
