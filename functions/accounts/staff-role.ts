@@ -11,6 +11,7 @@ export function setStaffRole(
 ): Promise<string> {
   return database.runTransaction(async (transaction) => {
     const account = await findOrCreateAccount(transaction, phone, now);
+    if (!isStaff && account.role !== "staff") throw new Error("phone is not staff");
     if (account.role === "partner" || account.role === "driver") {
       throw new Error(`phone has the role ${account.role}, and an account has one role at a time`);
     }

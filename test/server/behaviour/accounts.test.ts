@@ -43,6 +43,12 @@ describe("the staff role", () => {
     expect(await getOutcome(staff.call("listReviewQueue", {}))).toBe("forbidden");
   });
 
+  test("cannot be revoked from a mistyped number", async () => {
+    await expect(
+      setStaffRole(server.ports.database, "9000000010", false, server.getNow()),
+    ).rejects.toThrow("is not staff");
+  });
+
   test("cannot be granted to a partner", async () => {
     await expect(
       setStaffRole(server.ports.database, partner.phone, true, server.getNow()),
