@@ -28,6 +28,11 @@ const schema = v.strictObject({
   language: v.optional(v.picklist(LANGUAGES), "en"),
 });
 
+/** Shortens an IPv6 address to its /64 prefix, since a subscriber can use every address in it. */
+function getNetworkPrefix(address: string): string {
+  return address.replace(/::.*/, "").split(":").slice(0, 4).join(":");
+}
+
 export const requestOtp: Callable<"requestOtp"> = async (context, request) => {
   const { database, sms, now } = context;
   const { phone, language } = parseInput(schema, request.data);
@@ -37,7 +42,7 @@ export const requestOtp: Callable<"requestOtp"> = async (context, request) => {
     context,
     database,
     ADDRESS_LIMIT,
-    hashWithSecret(context, request.clientAddress),
+    hashWithSecret(context, getNetworkPrefix(request.clientAddress)),
   );
 
   const { resendAt, isRepeat } = await database.runTransaction(async (transaction) => {

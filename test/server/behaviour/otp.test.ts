@@ -165,16 +165,31 @@ test("an address gets 200 codes an hour", async () => {
   expect(await getOutcome(requestCode("9000000012"))).toBe("ok");
 });
 
+async function countAddressLimits() {
+  const paths = Object.keys(await server.exportRecords()).filter((path) =>
+    path.includes("PerAddress"),
+  );
+  return new Set(paths.map((path) => path.split("_")[0])).size;
+}
+
 test("the address is the last forwarded one, not one that the caller supplies", async () => {
   const { requestOtp } = createFunctions(server.ports);
   for (const forwardedFor of ["first, peer", "second,peer", "other-peer"]) {
     const rawRequest = new Headers({ "X-Forwarded-For": forwardedFor });
     await requestOtp.run({ data: { phone: PHONE }, rawRequest });
   }
-  const paths = Object.keys(await server.exportRecords()).filter((path) =>
-    path.includes("PerAddress"),
-  );
-  expect(new Set(paths.map((path) => path.split("_")[0])).size).toBe(2);
+  expect(await countAddressLimits()).toBe(2);
+});
+
+test.each([
+  [["2001:db8:1:2:a:b:c:d", "2001:db8:1:2::1"], 1],
+  [["2001:db8::a:b:c:d", "2001:db8::1"], 1],
+  [["2001:db8:1:2::1", "2001:db8:1:3::1"], 2],
+])("the IPv6 addresses %j use %d limits, one for each /64", async (addresses, expected) => {
+  for (const address of addresses) {
+    await server.createClient(null, address)("requestOtp", { phone: PHONE });
+  }
+  expect(await countAddressLimits()).toBe(expected);
 });
 
 test("a gateway failure is reported, and the next request sends at once", async () => {
