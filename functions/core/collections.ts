@@ -55,6 +55,8 @@ export interface OutboxEntry {
   id: string;
   recipientId: string;
   partnerId: string;
+  /** The booking that the message is about, if it has one. */
+  bookingId?: string;
   template: SmsTemplate;
   params: MessageParams;
   attemptCount: number;

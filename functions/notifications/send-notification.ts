@@ -48,6 +48,7 @@ export function sendNotification(
       id: payload.id,
       recipientId,
       partnerId,
+      ...(content.target.screen === "booking" && { bookingId: content.target.bookingId }),
       template: sms,
       params: content.params,
     });

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
-import { RESPONSE_TIMEOUT_MS } from "@/domain/bookings";
+import { isBlocking, RESPONSE_TIMEOUT_MS } from "@/domain/bookings";
 import type { OutboxEntry } from "../core/collections";
 import type { Context, TransactionContext } from "../core/context";
 import { processRecords } from "../core/paging";
@@ -37,8 +37,20 @@ function leaseEntry({ database, now }: Context, entryId: string): Promise<Outbox
   });
 }
 
+/** A retry can arrive after a later message about the same booking, and must not contradict it. */
+async function isObsolete({ database, now }: Context, entry: OutboxEntry): Promise<boolean> {
+  if (entry.expiresAt <= now) return true;
+  if (entry.attemptCount === 0 || !entry.bookingId) return false;
+
+  const booking = await database.get("bookings", entry.bookingId);
+  if (!booking) return true;
+  if (entry.template === "request") return booking.status !== "requested";
+  const isAssigned = booking.driverId === entry.recipientId && isBlocking(booking, now);
+  return entry.template === "assignment" ? !isAssigned : isAssigned;
+}
+
 export async function sendOutboxEntry(context: Context, entryId: string): Promise<void> {
-  const { database, sms, now } = context;
+  const { database, sms } = context;
   const entry = await leaseEntry(context, entryId);
   if (!entry) return;
 
@@ -46,7 +58,7 @@ export async function sendOutboxEntry(context: Context, entryId: string): Promis
     database.get("accounts", entry.recipientId),
     database.get("partners", entry.partnerId),
   ]);
-  if (account && partner && entry.expiresAt > now) {
+  if (account && partner && !(await isObsolete(context, entry))) {
     await sms.send(account.phone, createSmsMessage(entry.template, partner.language, entry.params));
   }
   await database.delete("smsOutbox", entryId);

@@ -1,8 +1,10 @@
 import { EventEmitter, once } from "node:events";
 import { DAY_MS, MINUTE_MS } from "@/constants/time";
-import { requestBooking } from "@/dev/seed/bookings";
+import { addConfirmedDriver, createAcceptedBooking, requestBooking } from "@/dev/seed/bookings";
 import { sendDocument } from "@/dev/seed/listings";
+import { createPhone } from "../../support/identifiers";
 import {
+  callWithRequestId,
   decideDocument,
   decideLatestVersion,
   REJECTION,
@@ -12,10 +14,11 @@ import {
 import { shareScenario } from "../support/shared-scenario";
 import { takeLoggedFailures } from "../support/test-server";
 
-let server, partner, vehicleId, getVehicle;
+let server, partner, driver, vehicleId, getVehicle;
 
 shareScenario(async () => {
-  ({ server, partner, vehicleId, getVehicle } = await setUpBookableVehicle());
+  ({ server, partner, vehicleId, getVehicle } = await setUpBookableVehicle({ type: "fleet" }));
+  driver = await addConfirmedDriver(server, partner, createPhone());
   return server;
 });
 
@@ -83,6 +86,58 @@ test.each([
   server.advanceClock(ageMs);
   expect(await server.flushSms(template)).toEqual([]);
   expect(await server.listRecords("smsOutbox")).toEqual([]);
+});
+
+describe("a booking's failed message", () => {
+  function cancelBooking(bookingId) {
+    return server.callAsStaff("cancelBookingRequest", { bookingId, reason: "Plans changed." });
+  }
+
+  function assignDriver(bookingId, { id: driverId }) {
+    return callWithRequestId(partner, "assignDriver", { bookingId, driverId });
+  }
+
+  /** Resolves to the booking's id, with only the assignment left in the outbox. */
+  async function createAssignedBooking() {
+    const bookingId = await createAcceptedBooking(server, partner, vehicleId);
+    await server.runJob("retrySms");
+    await assignDriver(bookingId, driver);
+    return bookingId;
+  }
+
+  function retrySms(template) {
+    server.advanceClock(MINUTE_MS);
+    return server.flushSms(template);
+  }
+
+  test("is retried while it is true", async () => {
+    await createAssignedBooking();
+    await failNextSend();
+    expect(await retrySms("assignment")).toMatchObject([{ phone: driver.phone }]);
+  });
+
+  test("does not announce a request after its cancellation", async () => {
+    const bookingId = await requestBooking(server, vehicleId);
+    await failNextSend();
+    await cancelBooking(bookingId);
+    expect(await retrySms("request")).toEqual([]);
+  });
+
+  test("does not announce an assignment after its cancellation", async () => {
+    const bookingId = await createAssignedBooking();
+    await failNextSend();
+    await cancelBooking(bookingId);
+    expect(await retrySms("assignment")).toEqual([]);
+  });
+
+  test("does not announce a cancellation to a driver who was assigned again", async () => {
+    const bookingId = await createAssignedBooking();
+    await server.runJob("retrySms");
+    await assignDriver(bookingId, partner);
+    await failNextSend();
+    await assignDriver(bookingId, driver);
+    expect(await retrySms("cancellation")).toEqual([]);
+  });
 });
 
 test("a message has the partner's language, and variables of at most 30 characters", async () => {
