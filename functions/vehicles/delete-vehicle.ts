@@ -50,11 +50,7 @@ export const deleteVehicle = defineCallable<"deleteVehicle">({
       assertNoBlockingBookings(bookings, now);
       for (const booking of bookings) {
         if (getBookingStatus(booking, now) === "requested") {
-          writeBooking(context, {
-            ...booking,
-            status: "declined",
-            reason: "The vehicle is no longer listed.",
-          });
+          writeBooking(context, { ...booking, status: "declined" });
         }
       }
       await eraseVehicle(context, aggregate);

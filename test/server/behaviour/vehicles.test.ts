@@ -195,6 +195,7 @@ describe("deleteVehicle", () => {
     await partner.call("deleteVehicle", { vehicleId });
     expect(await server.getRecord("bookings", bookingId)).toMatchObject({
       status: "declined",
+      reason: null,
       phase: "past",
       vehicle: { regNumber: PLATE },
     });
