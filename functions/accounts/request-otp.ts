@@ -37,13 +37,8 @@ export const requestOtp: Callable<"requestOtp"> = async (context, request) => {
   const { database, sms, now } = context;
   const { phone, language } = parseInput(schema, request.data);
   const phoneHash = hashPhone(phone);
+  const addressHash = hashWithSecret(context, getNetworkPrefix(request.clientAddress));
   const code = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, "0");
-  await consumeRateLimit(
-    context,
-    database,
-    ADDRESS_LIMIT,
-    hashWithSecret(context, getNetworkPrefix(request.clientAddress)),
-  );
 
   const { resendAt, isRepeat } = await database.runTransaction(async (transaction) => {
     const previous = await transaction.get("otpChallenges", phoneHash);
@@ -52,6 +47,7 @@ export const requestOtp: Callable<"requestOtp"> = async (context, request) => {
     if (previous?.codeHash && previous.resendAt > now)
       return { resendAt: previous.resendAt, isRepeat: true };
 
+    await consumeRateLimit(context, transaction, ADDRESS_LIMIT, addressHash);
     await consumeRateLimit(context, transaction, PHONE_LIMIT, phoneHash);
     transaction.set("otpChallenges", phoneHash, {
       codeHash: hashWithSecret(context, phone, code),

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@/constants/time";
 import { createFunctions } from "@/functions/create-functions";
+import { createPhone } from "../../support/identifiers";
 import { countConcurrentOutcomes, createList, getOutcome } from "../support/outcomes";
 import { START_TIME, takeLoggedFailures, TestServer } from "../support/test-server";
 
@@ -155,12 +156,14 @@ test("a number gets 5 codes an hour", async () => {
   expect(await getOutcome(requestCode())).toBe("ok");
 });
 
-test("an address gets 200 codes an hour", async () => {
+test("an address gets 200 codes an hour, even from concurrent requests", async () => {
   await requestCode();
   const path = Object.keys(await server.exportRecords()).find((key) => key.includes("PerAddress"));
   await server.importRecords({ [path]: { total: 199 } });
-  expect(await getOutcome(requestCode("9000000011"))).toBe("ok");
-  expect(await getOutcome(requestCode("9000000012"))).toBe("rate_limited");
+  expect(await countConcurrentOutcomes(createList(5, createPhone), requestCode)).toEqual({
+    ok: 1,
+    rate_limited: 4,
+  });
   call = server.createClient(null, "another-address");
   expect(await getOutcome(requestCode("9000000012"))).toBe("ok");
 });
@@ -176,7 +179,7 @@ test("the address is the last forwarded one, not one that the caller supplies", 
   const { requestOtp } = createFunctions(server.ports);
   for (const forwardedFor of ["first, peer", "second,peer", "other-peer"]) {
     const rawRequest = new Headers({ "X-Forwarded-For": forwardedFor });
-    await requestOtp.run({ data: { phone: PHONE }, rawRequest });
+    await requestOtp.run({ data: { phone: createPhone() }, rawRequest });
   }
   expect(await countAddressLimits()).toBe(2);
 });
@@ -187,7 +190,7 @@ test.each([
   [["2001:db8:1:2::1", "2001:db8:1:3::1"], 2],
 ])("the IPv6 addresses %j use %d limits, one for each /64", async (addresses, expected) => {
   for (const address of addresses) {
-    await server.createClient(null, address)("requestOtp", { phone: PHONE });
+    await server.createClient(null, address)("requestOtp", { phone: createPhone() });
   }
   expect(await countAddressLimits()).toBe(expected);
 });
