@@ -63,6 +63,7 @@ export interface Driver {
   nextCheckOn: Day | null;
   /** Keys of the expiry warnings already sent for coverage that has not ended. */
   sentWarnings: string[];
+  /** Kept when a former member is invited again. */
   removedAt: EpochMs | null;
   createdAt: EpochMs;
 }

@@ -3,7 +3,7 @@ import { getBookingPhase, setBookingDriver } from "@/domain/bookings";
 import { createDriver, getDriverKey } from "@/domain/drivers";
 import type { Driver } from "@/types/accounts";
 import type { EpochMs } from "@/types/common";
-import { writeBooking } from "../bookings/booking-store";
+import { notifyFleetDriver, writeBooking } from "../bookings/booking-store";
 import type { TransactionContext } from "../core/context";
 import { selectOpenBookings } from "../core/queries";
 import { sendNotification } from "../notifications/send-notification";
@@ -14,6 +14,7 @@ type DriverReference = Pick<Driver, "partnerId" | "id">;
 async function unassignTrips(
   context: TransactionContext,
   { partnerId, id }: DriverReference,
+  notifiesDriver: boolean,
 ): Promise<void> {
   for (const booking of await context.transaction.query(
     selectOpenBookings({ partnerId, driverId: id }),
@@ -21,7 +22,9 @@ async function unassignTrips(
     const phase = getBookingPhase(booking, context.now);
     if (phase === "ongoing")
       throw new AppError("driver_on_trip", `the driver has started booking ${booking.id}`);
-    if (phase === "upcoming") writeBooking(context, setBookingDriver(booking, null));
+    if (phase !== "upcoming") continue;
+    if (notifiesDriver) notifyFleetDriver(context, booking, "trip_unassigned");
+    writeBooking(context, setBookingDriver(booking, null));
   }
 }
 
@@ -50,6 +53,7 @@ async function detachAccount(
 export async function deactivateDriver(
   context: TransactionContext,
   reference: DriverReference,
+  { notifiesDriver = false }: { notifiesDriver?: boolean } = {},
 ): Promise<Driver | null> {
   const { transaction, now } = context;
   const aggregate = await readDriverAggregate(transaction, reference.partnerId, reference.id);
@@ -57,7 +61,7 @@ export async function deactivateDriver(
 
   const { driver, versions } = aggregate;
   await Promise.all([
-    unassignTrips(context, driver),
+    unassignTrips(context, driver, notifiesDriver),
     detachAccount(context, driver),
     updateDriverFiles(context, aggregate, []),
   ]);

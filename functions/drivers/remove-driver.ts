@@ -13,7 +13,7 @@ export const removeDriver = defineCallable<"removeDriver">({
     if (driverId === partnerId)
       throw new AppError("forbidden", "driverId is the owner, who cannot be removed");
     await runInTransaction(callContext, (context) =>
-      deactivateDriver(context, { partnerId, id: driverId }),
+      deactivateDriver(context, { partnerId, id: driverId }, { notifiesDriver: true }),
     );
     return {};
   },

@@ -167,6 +167,16 @@ describe.each([
   });
 });
 
+test("a removed driver gets an SMS for each trip that is no longer theirs", async () => {
+  await partner.call("removeDriver", { driverId: driver.id });
+  expect(await server.flushSms("cancellation")).toMatchObject([{ phone: driver.phone }]);
+});
+
+test("a driver who leaves gets no cancellation SMS", async () => {
+  await driver.call("leaveFleet", {});
+  expect(await server.flushSms("cancellation")).toEqual([]);
+});
+
 test("the owner cannot be removed as a driver", async () => {
   expect(await getOutcome(partner.call("removeDriver", { driverId: partner.id }))).toBe(
     "forbidden",
