@@ -30,7 +30,8 @@ const schema = v.strictObject({
 
 /** Shortens an IPv6 address to its /64 prefix, since a subscriber can use every address in it. */
 function getNetworkPrefix(address: string): string {
-  return address.replace(/::.*/, "").split(":").slice(0, 4).join(":");
+  const isIpv4 = address.includes(".");
+  return isIpv4 ? address : address.replace(/::.*/, "").split(":").slice(0, 4).join(":");
 }
 
 export const requestOtp: Callable<"requestOtp"> = async (context, request) => {

@@ -188,12 +188,16 @@ test.each([
   [["2001:db8:1:2:a:b:c:d", "2001:db8:1:2::1"], 1],
   [["2001:db8::a:b:c:d", "2001:db8::1"], 1],
   [["2001:db8:1:2::1", "2001:db8:1:3::1"], 2],
-])("the IPv6 addresses %j use %d limits, one for each /64", async (addresses, expected) => {
-  for (const address of addresses) {
-    await server.createClient(null, address)("requestOtp", { phone: createPhone() });
-  }
-  expect(await countAddressLimits()).toBe(expected);
-});
+  [["::ffff:192.0.2.1", "::ffff:192.0.2.2"], 2],
+])(
+  "the addresses %j use %d limits, one for each /64 or IPv4 address",
+  async (addresses, expected) => {
+    for (const address of addresses) {
+      await server.createClient(null, address)("requestOtp", { phone: createPhone() });
+    }
+    expect(await countAddressLimits()).toBe(expected);
+  },
+);
 
 test("a gateway failure is reported, and the next request sends at once", async () => {
   server.ports.sms.send.mockRejectedValueOnce(new Error("status 503"));
