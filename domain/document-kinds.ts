@@ -34,8 +34,10 @@ export function isUndecided(status: DocumentStatus): boolean {
   return status === "uploaded" || status === "under_review";
 }
 
+export const REJECTED_OR_REVOKED: DocumentStatus[] = ["rejected", "revoked"];
+
 export function isRejectedOrRevoked(status: DocumentStatus): boolean {
-  return status === "rejected" || status === "revoked";
+  return REJECTED_OR_REVOKED.includes(status);
 }
 
 /** True for a version whose approval stands, even if its last day has passed. */

@@ -1,11 +1,15 @@
-import type {
-  FareField,
-  FareValues,
-  MarketRange,
-  Rates,
-  ServiceOffer,
-  ServiceType,
+import {
+  FARE_FIELDS,
+  type FareField,
+  type FareValues,
+  type MarketRange,
+  type Rates,
+  type ServiceOffer,
+  type ServiceType,
 } from "@/types/fares";
+import type { QuerySpec } from "@/types/queries";
+import type { VehicleCategory } from "@/types/vehicles";
+import { createQuery } from "./query";
 
 /** The fields that a partner fills in for each service, in form order. */
 export const FARE_FIELDS_BY_SERVICE: Record<ServiceType, FareField[]> = {
@@ -62,4 +66,11 @@ export function createFareFormValues(
   ]);
   const followsPerKmRate = type !== "hourly" && offer?.extraKmRate === offer?.perKmRate;
   return { type, ...Object.fromEntries(entries), ...(followsPerKmRate && { extraKmRate: "" }) };
+}
+
+export function selectMarketRanges(
+  category: VehicleCategory,
+  type: ServiceType,
+): QuerySpec<"marketRanges"> {
+  return createQuery("marketRanges", { equals: { category, type }, limit: FARE_FIELDS.length });
 }

@@ -1,23 +1,23 @@
+import type { TFunction } from "i18next";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/context/account-context";
 import { useSession } from "@/context/session-context";
+import { countDaysBetween } from "@/domain/calendar";
 import { type ExpiryAlert, planExpiryAlerts } from "@/domain/expiry-alerts";
 import { listExpirableDocuments } from "@/domain/owned-documents";
+import { getWarningCode } from "@/domain/reconcile/documents";
 import { listReminderTimes } from "@/domain/unsent-reminders";
 import { ignoreError } from "@/services/ignore-error";
 import { selectNextExpiringDrivers, selectNextExpiringVehicles } from "@/services/live/queries";
+import type { Day, EpochMs } from "@/types/common";
+import type { OwnedDocument } from "@/types/documents";
 import type { ScheduledAlert } from "@/types/ports";
-import type { TFunction } from "i18next";
 import { useToday } from "./use-clock";
 import { useLiveList } from "./use-live-list";
 import { useNotificationPermission } from "./use-notifications";
 import { useSyncSummary } from "./use-queue";
-import { FINAL_WARNING_DAYS } from "@/constants/limits";
-import { countDaysBetween } from "@/domain/calendar";
-import type { Day, EpochMs } from "@/types/common";
-import type { OwnedDocument } from "@/types/documents";
 
 const MAX_ALERT_LINES = 3;
 
@@ -27,8 +27,7 @@ function describeExpiry(t: TFunction, day: Day, { ownerLabel, state }: OwnedDocu
   // The renewal may be approved while the app is closed, so this wording is true either way.
   if (state.renewalStatus === "under_review") return t("notifications.checkRenewal", params);
   if (day > lastDay) return t("notificationTexts.document_expired", params);
-  const isFinal = countDaysBetween(day, lastDay) <= FINAL_WARNING_DAYS;
-  return t(isFinal ? "notificationTexts.final_warning" : "notificationTexts.early_warning", params);
+  return t(`notificationTexts.${getWarningCode(countDaysBetween(day, lastDay))}`, params);
 }
 
 function describeExpiryAlert(t: TFunction, { day, at, documents }: ExpiryAlert): ScheduledAlert {

@@ -1,10 +1,13 @@
 import { usePartner } from "@/context/account-context";
 import { listUrgentDocuments } from "@/domain/owned-documents";
 import { removeDuplicates } from "@/domain/records";
-import { selectNextExpiringDrivers, selectNextExpiringVehicles } from "@/services/live/queries";
+import {
+  selectDriversWithRejectedLicence,
+  selectNextExpiringDrivers,
+  selectNextExpiringVehicles,
+} from "@/services/live/queries";
 import type { OwnedDocument } from "@/types/documents";
 import { useToday } from "./use-clock";
-import { useDrivers } from "./use-drivers";
 import { type RecordResult, useLiveList } from "./use-live-list";
 import { useVehicles } from "./use-vehicles";
 
@@ -20,7 +23,10 @@ export function useUrgentDocuments(): RecordResult<UrgentDocuments> {
   const partner = usePartner();
   const urgentVehicles = useVehicles();
   const vehicleLists = [useLiveList(selectNextExpiringVehicles(partner.id)), urgentVehicles];
-  const driverLists = [useLiveList(selectNextExpiringDrivers(partner.id)), useDrivers()];
+  const driverLists = [
+    useLiveList(selectNextExpiringDrivers(partner.id)),
+    useLiveList(selectDriversWithRejectedLicence(partner.id)),
+  ];
   const vehicles = removeDuplicates(vehicleLists.flatMap(({ items }) => items));
   const isVerified = partner.verification === "verified";
   // Until the partner is verified, the verification card covers the owner's licence.

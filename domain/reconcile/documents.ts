@@ -51,13 +51,13 @@ function isNewlyExpired(version: DocumentVersion, today: Day): boolean {
   return version.status === "approved" && hasEnded(version, today);
 }
 
-function getWarningCode({ daysLeft }: DatedState): NotificationCode {
+export function getWarningCode(daysLeft: number): "early_warning" | "final_warning" {
   return daysLeft <= FINAL_WARNING_DAYS ? "final_warning" : "early_warning";
 }
 
 /** The key starts with the last day, so comparing it with today shows whether it is outdated. */
 function getWarningKey(state: DatedState): string {
-  return `${state.lastDay}/${state.kind}/${getWarningCode(state)}`;
+  return `${state.lastDay}/${state.kind}/${getWarningCode(state.daysLeft)}`;
 }
 
 function createNotification(
@@ -79,7 +79,11 @@ export function findCurrentWarning({
   state,
 }: OwnedDocument): NotificationContent | null {
   if (!hasOwnExpiry(state) || state.status !== "expiring") return null;
-  return createNotification(getWarningCode(state), { id: ownerId, label: ownerLabel }, state);
+  return createNotification(
+    getWarningCode(state.daysLeft),
+    { id: ownerId, label: ownerLabel },
+    state,
+  );
 }
 
 /** Lists the days on which an approved version's coverage starts, or has just ended. */
@@ -140,7 +144,9 @@ export function reconcileDocuments(
       isUrgent: version.status === "under_review" && isRenewalUrgent(version.kind, versions, today),
     })),
     notifications: [
-      ...newWarnings.map((state) => createNotification(getWarningCode(state), owner, state)),
+      ...newWarnings.map((state) =>
+        createNotification(getWarningCode(state.daysLeft), owner, state),
+      ),
       ...newLapses.map((state) =>
         createNotification(
           state.kind === "licence" ? "licence_expired" : "document_expired",

@@ -2,7 +2,7 @@ import { MAX_VERSIONS_PER_DOCUMENT, PAGE_SIZE } from "@/constants/limits";
 import { createQuery } from "@/domain/query";
 import type { Day, EpochMs } from "@/types/common";
 import { VEHICLE_DOCUMENT_KINDS } from "@/types/documents";
-import { FARE_FIELDS, type ServiceType } from "@/types/fares";
+import type { ServiceType } from "@/types/fares";
 import type { QuerySpec } from "@/types/queries";
 import type { VehicleCategory } from "@/types/vehicles";
 import type { Collection } from "./collections";
@@ -97,12 +97,7 @@ export function selectFlaggedTrips(): QuerySpec<"bookings"> {
   });
 }
 
-export function selectMarketRanges(
-  category: VehicleCategory,
-  type: ServiceType,
-): QuerySpec<"marketRanges"> {
-  return createQuery("marketRanges", { equals: { category, type }, limit: FARE_FIELDS.length });
-}
+export { selectMarketRanges } from "@/domain/offers";
 
 export function selectEnabledOffers(
   type: ServiceType,

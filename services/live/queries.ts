@@ -1,9 +1,10 @@
 import { PAGE_SIZE } from "@/constants/limits";
+import { REJECTED_OR_REVOKED } from "@/domain/document-kinds";
 import { createQuery } from "@/domain/query";
 import type { BookingPhase } from "@/types/bookings";
 import type { EpochMs } from "@/types/common";
 import type { DocumentKind } from "@/types/documents";
-import { FARE_FIELDS, SERVICE_TYPES, type ServiceType } from "@/types/fares";
+import { SERVICE_TYPES, type ServiceType } from "@/types/fares";
 import type { QueryOrder, QuerySpec } from "@/types/queries";
 import type { Urgency, VehicleCategory } from "@/types/vehicles";
 
@@ -64,6 +65,15 @@ export function selectNextExpiringDrivers(partnerId: string): QuerySpec<"drivers
   });
 }
 
+export function selectDriversWithRejectedLicence(partnerId: string): QuerySpec<"drivers"> {
+  return createQuery("drivers", {
+    equals: { partnerId },
+    where: [["documents.licence.latest.status", "in", REJECTED_OR_REVOKED]],
+    orderBy: [["name", "asc"]],
+    limit: PAGE_SIZE,
+  });
+}
+
 export function selectDrivers(partnerId: string): QuerySpec<"drivers"> {
   return createQuery("drivers", {
     equals: { partnerId, status: "active" },
@@ -103,12 +113,7 @@ export function selectLastOffer(
   });
 }
 
-export function selectMarketRanges(
-  category: VehicleCategory,
-  type: ServiceType,
-): QuerySpec<"marketRanges"> {
-  return createQuery("marketRanges", { equals: { category, type }, limit: FARE_FIELDS.length });
-}
+export { selectMarketRanges } from "@/domain/offers";
 
 export function selectBookings(scope: BookingScope, phase: BookingPhase): QuerySpec<"bookings"> {
   return createQuery("bookings", {

@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { SCHEDULED_ALERTS_KEY } from "@/dev/adapters/push-service";
 import {
   decidePendingVersions,
+  prepareDocument,
   registerVerifiedPartner,
   sendDocument,
   uploadPage,
@@ -48,6 +50,19 @@ test("a licence is renewed from Home in the same way", async ({ app, server }) =
   await expect(
     app.getText(new RegExp(`trips stop on ${formatShownDay(server, 11)}`)),
   ).toBeVisible();
+});
+
+test("a new driver's rejected licence is on Home", async ({ app, server }) => {
+  const fleet = await registerVerifiedPartner(server, createPhone(), "fleet");
+  const { driverId } = await fleet.call("addDriver", {
+    requestId: randomUUID(),
+    name: "Sample Driver",
+    phone: createPhone(),
+    licence: await prepareDocument(server, fleet, "licence"),
+  });
+  await decidePendingVersions(server, fleet, driverId, REJECTION);
+  await app.openAs(fleet);
+  await expect(app.getTestId("document-licence")).toContainText(/Sample Driver.*Rejected/);
 });
 
 test("a rejected renewal leaves the approved document in force", async ({ app, server }) => {

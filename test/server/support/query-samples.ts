@@ -12,6 +12,7 @@ export function createAppQuerySamples(partnerId, driverId) {
     selectVehiclesByPlate: [[partnerId, ["1234"]]],
     selectNextExpiringVehicles: [[partnerId]],
     selectNextExpiringDrivers: [[partnerId]],
+    selectDriversWithRejectedLicence: [[partnerId]],
     selectDrivers: [[partnerId]],
     selectVersions: [[partnerId, "id", "rc"]],
     selectOffers: [[partnerId, "id"]],
