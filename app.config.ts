@@ -39,7 +39,7 @@ export default function createConfig(): ExpoConfig {
     name: "Peela Partner",
     slug: "peela-partner",
     scheme: "peelapartner",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["android", "ios"],
     orientation: "portrait",
     userInterfaceStyle: "dark",
