@@ -8,6 +8,9 @@ const CAR_SHAPE = `<path d="M70 330v-55l85-22 62-75h200l72 75 81 22v55z" fill="c
 const BUS_SHAPE = `<rect x="70" y="150" width="500" height="180" rx="26" fill="currentColor"/>
   <path d="M95 210h455" stroke="#1e293b" stroke-width="62" stroke-dasharray="78 15"/>`;
 
+/** The tests draw the same few pages many times. */
+const pagesBySvg = new Map<string, Promise<Uint8Array>>();
+
 function renderJpeg(svg: string, width: number): Promise<Uint8Array> {
   return sharp(Buffer.from(svg)).resize({ width }).jpeg({ quality: 70 }).toBuffer();
 }
@@ -38,5 +41,7 @@ export function drawPage(lines: string[]): Promise<Uint8Array> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="850" font-family="sans-serif">
     <rect width="600" height="850" fill="#faf7ef"/>${rows.join("")}
     <text x="70" y="600" font-size="110" font-weight="bold" fill="#dc2626" opacity=".4">SAMPLE</text></svg>`;
-  return renderJpeg(svg, 600);
+  const page = pagesBySvg.get(svg) ?? renderJpeg(svg, 600);
+  pagesBySvg.set(svg, page);
+  return page;
 }
