@@ -49,14 +49,19 @@ function applyTasks(booking: Booking, tasks: TripTask[]): Booking {
     .reduce((current, task) => applyTripAction(current, task.input.action), booking);
 }
 
-/** Lists the bookings that a trip action may have moved to a list that does not have them yet. */
-function useLocallyChangedBookings(): Booking[] {
+/** Lists the stored upcoming and ongoing bookings, without the local trip actions. */
+export function useOpenBookings(): Booking[] {
   const scope = useBookingScope();
   const upcoming = useLiveList(selectBookings(scope, "upcoming"));
   const ongoing = useLiveList(selectBookings(scope, "ongoing"));
+  return [...upcoming.items, ...ongoing.items];
+}
+
+/** Lists the bookings that a trip action may have moved to a list that does not have them yet. */
+function useLocallyChangedBookings(): Booking[] {
   const queuedItems = useQueuedTasks("recordTripAction");
   const isOffline = useIsOffline();
-  const openIds = [...upcoming.items, ...ongoing.items].map(({ id }) => id);
+  const openIds = useOpenBookings().map(({ id }) => id);
   // Online, an acknowledged trip that has left both open lists is in the server's Past.
   return useUnconfirmedTasks("recordTripAction")
     .filter(

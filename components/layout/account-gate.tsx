@@ -10,7 +10,7 @@ import { useAccountSync, useLanguageSync } from "@/hooks/use-account-sync";
 import { useAcknowledgementCleanup } from "@/hooks/use-acknowledgement-cleanup";
 import { useCaptureRecovery } from "@/hooks/use-capture-recovery";
 import { useOnboardingRedirect } from "@/hooks/use-onboarding-redirect";
-import { useBookings } from "@/hooks/use-bookings";
+import { useOpenBookings } from "@/hooks/use-bookings";
 import { useSignedInAccount } from "@/hooks/use-signed-in-account";
 import { LoadStatus } from "./load-status";
 import { RootStack } from "./root-stack";
@@ -26,8 +26,7 @@ function BackgroundTasks(): null {
   useScheduledAlerts();
   useCaptureRecovery();
   // Listening keeps these lists saved, so a trip can be run offline without having been opened.
-  useBookings("upcoming");
-  useBookings("ongoing");
+  useOpenBookings();
   return null;
 }
 

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { getBookingStatus } from "@/domain/bookings";
+import { getBookingStatus, isAwaitingStart } from "@/domain/bookings";
 import { idSchema, textSchema } from "@/domain/schemas/fields";
 import { defineCallable, requireRecord } from "../core/callable";
 import { runInTransaction } from "../core/context";
@@ -22,7 +22,7 @@ export const cancelBookingRequest = defineCallable<"cancelBookingRequest">({
       );
       const status = getBookingStatus(booking, context.now);
       if (status === "cancelled") return {};
-      if (!["requested", "accepted", "assigned"].includes(status))
+      if (status !== "requested" && !isAwaitingStart(booking))
         throw createStatusError(booking, context.now);
 
       writeBooking(context, { ...booking, status: "cancelled", cancelledBy: "customer", reason });

@@ -7,6 +7,8 @@ import type { FileSystem } from "@/types/ports";
 interface ImageProfile {
   /** In pixels. */
   longSide: number;
+  /** In pixels. An elongated image exceeds `longSide` to keep this. */
+  minShortSide?: number;
   /** Quality is lowered towards this size, but not below `QUALITY_STEPS`. */
   targetBytes: number;
   maxBytes: number;
@@ -15,6 +17,7 @@ interface ImageProfile {
 // An A4 page at 2,000 pixels has 170 dots an inch, at which 6-point print is readable.
 const PAGE_PROFILE: ImageProfile = {
   longSide: 2000,
+  minShortSide: 720,
   targetBytes: FILE_CHUNK_BYTES,
   maxBytes: MAX_IMAGE_BYTES,
 };
@@ -26,7 +29,6 @@ const PROFILES: Record<FileKind, ImageProfile> = {
 };
 const QUALITY_STEPS = [0.7, 0.55, 0.4, 0.3];
 const DOWNSCALE_FACTOR = 0.7;
-const MIN_PAGE_SHORT_SIDE = 720;
 /** The largest texture that every Android phone can draw. */
 const MAX_LONG_SIDE = 4096;
 
@@ -69,8 +71,8 @@ async function renderLegibleImage(
 ): Promise<ImageRef> {
   const image = await renderImage(uri, profile.longSide, rotationDegrees);
   const aspectRatio = getLongSide(image) / Math.min(image.width, image.height);
-  const longSide = Math.min(Math.round(MIN_PAGE_SHORT_SIDE * aspectRatio), MAX_LONG_SIDE);
-  if (profile !== PAGE_PROFILE || longSide <= profile.longSide) return image;
+  const longSide = Math.min(Math.round((profile.minShortSide ?? 0) * aspectRatio), MAX_LONG_SIDE);
+  if (longSide <= profile.longSide) return image;
   image.release();
   return renderImage(uri, longSide, rotationDegrees);
 }
