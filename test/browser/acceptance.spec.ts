@@ -193,6 +193,7 @@ test("acceptance 11: reopening with expired insurance shows a suspension and a n
   await page.goto("/notifications");
   await app.getText(/^Insurance of .* expired on/).click();
   await expect(page).toHaveURL(`/documents/${vehicleId}/insurance`);
+  await expect(app.getButton("Renew Insurance")).toBeVisible();
 });
 
 test("acceptance 12: a rejected licence shows its reason and returns to review", async ({

@@ -21,6 +21,9 @@ async function signIn() {
 test("the entry keeps the sign-in in AsyncStorage", async () => {
   await auth.persistence.storage.setItem("user", "partner-1");
   expect(storage.entries).toEqual({ user: "partner-1" });
+  expect(await auth.persistence.storage.getItem("user")).toBe("partner-1");
+  await auth.persistence.storage.removeItem("user");
+  expect(storage.entries).toEqual({});
 });
 
 test("full storage does not fail Auth's write of the stored user", async () => {

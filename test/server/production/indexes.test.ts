@@ -55,18 +55,25 @@ test("a range filter is on the first ordered field", () => {
   expect(invalidSpecs).toEqual([]);
 });
 
-// An exemption covers a map's subfields too, and does not apply to composite indexes.
-test("no query relies on the single-field index of an exempt field", () => {
-  const exemptFields = fieldOverrides.map(
-    ({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`,
-  );
+const exemptFields = fieldOverrides.map(
+  ({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`,
+);
+
+function listQueriedFields({ collection, filters, orderBy }) {
+  return [...filters, ...orderBy].map(([field]) => `${collection}.${field}`);
+}
+
+test("no query uses a field that is exempt from indexing", () => {
+  const queriedFields = specs.flatMap(listQueriedFields);
+  expect(queriedFields.filter((field) => exemptFields.includes(field))).toEqual([]);
+});
+
+test("a subfield of an exempt map is queried only through a composite index", () => {
   const queriedFields = specs
     .filter((spec) => !describeRequiredIndex(spec))
-    .flatMap(({ collection, filters, orderBy }) =>
-      [...filters, ...orderBy].map(([field]) => `${collection}.${field}`),
-    );
-  const isExempt = (field) => exemptFields.some((path) => `${field}.`.startsWith(`${path}.`));
-  expect(queriedFields.filter(isExempt)).toEqual([]);
+    .flatMap(listQueriedFields);
+  const isExemptSubfield = (field) => exemptFields.some((path) => field.startsWith(`${path}.`));
+  expect(queriedFields.filter(isExemptSubfield)).toEqual([]);
 });
 
 test("file contents are not indexed", () => {
