@@ -4,6 +4,8 @@ import { getOfferId } from "@/domain/offers";
 import type { TripAction } from "@/types/bookings";
 import type { EpochMs } from "@/types/common";
 import type { BookingRequestInput } from "@/types/contracts/staff";
+import type { DocumentInput } from "@/types/documents";
+import type { DriverValues } from "@/types/drafts";
 import type { Rates } from "@/types/fares";
 import type { Caller, LocalServer } from "../emulator/local-server";
 import { decidePendingVersions, prepareDocument } from "./listings";
@@ -92,6 +94,22 @@ export async function completeTrip(
     await driver.call("recordTripAction", { requestId: randomUUID(), bookingId, action });
 }
 
+/** Invites a driver, whose licence is then in review. Resolves to the driver's id. */
+export async function addDriver(
+  server: LocalServer,
+  fleet: Caller,
+  driver: DriverValues,
+  licenceOverrides?: Partial<DocumentInput>,
+): Promise<string> {
+  const licence = await prepareDocument(server, fleet, "licence", licenceOverrides);
+  const { driverId } = await fleet.call("addDriver", {
+    ...driver,
+    requestId: randomUUID(),
+    licence,
+  });
+  return driverId;
+}
+
 /** Adds a driver with an approved licence, who accepts the invitation. */
 export async function addConfirmedDriver(
   server: LocalServer,
@@ -100,15 +118,12 @@ export async function addConfirmedDriver(
   name = "Sample Driver",
   licenceDays = 900,
 ): Promise<Caller> {
-  const licence = await prepareDocument(server, fleet, "licence", {
-    printedExpiryDate: server.getDay(licenceDays),
-  });
-  const { driverId } = await fleet.call("addDriver", {
-    requestId: randomUUID(),
-    name,
-    phone,
-    licence,
-  });
+  const driverId = await addDriver(
+    server,
+    fleet,
+    { name, phone },
+    { printedExpiryDate: server.getDay(licenceDays) },
+  );
   await decidePendingVersions(server, fleet, driverId);
   const driver = await server.signIn(phone);
   await driver.call("answerInvitation", { partnerId: fleet.id, isAccepted: true });

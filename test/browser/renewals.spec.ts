@@ -1,8 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { SCHEDULED_ALERTS_KEY } from "@/dev/adapters/push-service";
+import { addDriver } from "@/dev/seed/bookings";
 import {
   decidePendingVersions,
-  prepareDocument,
   registerVerifiedPartner,
   sendDocument,
   uploadPage,
@@ -54,12 +53,7 @@ test("a licence is renewed from Home in the same way", async ({ app, server }) =
 
 test("a new driver's rejected licence is on Home", async ({ app, server }) => {
   const fleet = await registerVerifiedPartner(server, createPhone(), "fleet");
-  const { driverId } = await fleet.call("addDriver", {
-    requestId: randomUUID(),
-    name: "Sample Driver",
-    phone: createPhone(),
-    licence: await prepareDocument(server, fleet, "licence"),
-  });
+  const driverId = await addDriver(server, fleet, { name: "Sample Driver", phone: createPhone() });
   await decidePendingVersions(server, fleet, driverId, REJECTION);
   await app.openAs(fleet);
   await expect(app.getTestId("document-licence")).toContainText(/Sample Driver.*Rejected/);

@@ -1,5 +1,5 @@
 /** Reads the messages of one request of Firestore's WebChannel transport. */
-function parseMessages(request) {
+export function parseRequestMessages(request) {
   const fields = [...new URLSearchParams(request.postData() ?? "")];
   return fields.filter(([name]) => name.endsWith("__data__")).map(([, json]) => JSON.parse(json));
 }
@@ -58,7 +58,7 @@ export async function trackListenSessions(page) {
     const requestNumber = Number(url.searchParams.get("RID"));
     if (request.method() !== "POST" || requestNumber === session.requestNumber) return;
     session.requestNumber = requestNumber;
-    session.messages.push(...parseMessages(request));
+    session.messages.push(...parseRequestMessages(request));
   });
   return async () => {
     // A running SDK fails an assertion if it receives a removal that it did not request.

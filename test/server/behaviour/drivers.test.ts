@@ -1,11 +1,6 @@
 import { DAY_MS } from "@/constants/time";
-import { createAcceptedBooking, addConfirmedDriver } from "@/dev/seed/bookings";
-import {
-  addVehicle,
-  decidePendingVersions,
-  prepareDocument,
-  registerPartner,
-} from "@/dev/seed/listings";
+import { createAcceptedBooking, addConfirmedDriver, addDriver } from "@/dev/seed/bookings";
+import { addVehicle, decidePendingVersions, registerPartner } from "@/dev/seed/listings";
 import { createPhone, createPlate } from "../../support/identifiers";
 import { createList, getOutcome } from "../support/outcomes";
 import { callWithRequestId, recordTripAction, setUpAssignedBooking } from "../support/scenarios";
@@ -21,10 +16,8 @@ shareScenario(async () => {
   return server;
 });
 
-async function inviteDriver(phone, fleet = partner) {
-  const licence = await prepareDocument(server, fleet, "licence");
-  return (await callWithRequestId(fleet, "addDriver", { name: "Invited Driver", phone, licence }))
-    .driverId;
+function inviteDriver(phone, fleet = partner) {
+  return addDriver(server, fleet, { name: "Invited Driver", phone });
 }
 
 function answerInvitation(caller, isAccepted, fleet = partner) {

@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
-import { createAcceptedBooking, addConfirmedDriver } from "@/dev/seed/bookings";
-import { prepareDocument } from "@/dev/seed/listings";
+import { createAcceptedBooking, addConfirmedDriver, addDriver } from "@/dev/seed/bookings";
 import { createPhone } from "../../support/identifiers";
 import { getOutcome } from "../support/outcomes";
 import {
@@ -90,8 +89,7 @@ test("a trip is recorded after its vehicle was deleted", async () => {
 
 test("a trip is recorded after its removed driver was invited again", async () => {
   await removeDriver();
-  const licence = await prepareDocument(server, partner, "licence");
-  await callWithRequestId(partner, "addDriver", { name: "A", phone: driver.phone, licence });
+  await addDriver(server, partner, { name: "A", phone: driver.phone });
   await syncOfflineTrip();
   expect((await getBooking()).paymentStatus).toBe("paid");
 });
